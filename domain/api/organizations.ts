@@ -1,0 +1,29 @@
+import {z} from 'zod';
+import {isTimeZone} from '../dates';
+import {createOptionalTextSchema, createTextSchema, idSchema} from './common';
+import {failWith} from './validation';
+
+export const ROLES = ['owner', 'staff'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const organizationSchema = z.object({
+  id: idSchema.optional(),
+  name: createTextSchema(120),
+  taxId: createOptionalTextSchema(30),
+  currency: z.string().regex(/^[A-Z]{3}$/).default('BRL'),
+  timeZone: z.string().refine(isTimeZone, failWith('invalid')).default('America/Sao_Paulo'),
+});
+
+export type OrganizationRequest = z.input<typeof organizationSchema>;
+export type OrganizationInput = z.output<typeof organizationSchema>;
+
+export interface Organization {
+  id: string;
+  name: string;
+  taxId: string | null;
+  currency: string;
+  timeZone: string;
+  createdAt: string;
+  /** The requesting user's role. */
+  role: Role;
+}

@@ -1,0 +1,3 @@
+export const ORGANIZATION_ERRORS = {
+  not_member: [403, 'You are not a member of this organization.'],
+} as const;
