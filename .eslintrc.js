@@ -3,7 +3,12 @@ const forbidImportsFrom = (...directories) => ({
     'error',
     {
       patterns: directories.map(directory => `**/${directory}/**`),
-      paths: [{name: 'lucide-react-native', message: 'Import each icon from lucide-react-native/icons/<name>.'}],
+      paths: [
+        {
+          name: 'lucide-react-native',
+          message: 'Import each icon from lucide-react-native/icons/<name>.',
+        },
+      ],
     },
   ],
 });
@@ -20,16 +25,43 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
-    {files: ['*.ts', '*.tsx'], excludedFiles: ['test/**'], rules: {'@typescript-eslint/no-explicit-any': 'error'}},
-    {files: ['domain/**'], rules: forbidImportsFrom('src', 'server', 'dev', 'test')},
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: ['test/**'],
+      rules: {'@typescript-eslint/no-explicit-any': 'error'},
+    },
+    {
+      files: ['domain/**'],
+      rules: forbidImportsFrom('src', 'server', 'dev', 'test'),
+    },
     {files: ['server/**'], rules: forbidImportsFrom('src', 'dev', 'test')},
-    {files: ['src/**'], rules: forbidImportsFrom('server', 'dev', 'test', 'native')},
+    {
+      files: ['src/**'],
+      rules: forbidImportsFrom('server', 'dev', 'test', 'native'),
+    },
     {
       files: ['src/**', 'domain/**'],
       rules: {
-        'no-restricted-globals': ['error', ...['TextDecoder', 'crypto'].map(name => ({name, message: missingInHermes}))],
-        'no-restricted-properties': ['error', ...['toSorted', 'groupBy', 'PluralRules', 'formatToParts'].map(property => ({property, message: missingInHermes}))],
-        'no-restricted-syntax': ['error', {selector: 'Property[key.name=/^(notation|signDisplay)$/]', message: missingInHermes}],
+        'no-restricted-globals': [
+          'error',
+          ...['TextDecoder', 'crypto'].map(name => ({
+            name,
+            message: missingInHermes,
+          })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...['toSorted', 'groupBy', 'PluralRules', 'formatToParts'].map(
+            property => ({property, message: missingInHermes}),
+          ),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'Property[key.name=/^(notation|signDisplay)$/]',
+            message: missingInHermes,
+          },
+        ],
       },
     },
     {files: ['dev/**', 'bench/**'], rules: {'no-console': 'off'}},

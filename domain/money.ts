@@ -18,17 +18,21 @@ export const toMoney = (cents: Cents): Money => {
   return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 };
 
-export const sumBy = <T>(values: readonly T[], getAmount: (value: T) => number): number =>
-  values.reduce((total, value) => total + getAmount(value), 0);
+export const sumBy = <T>(
+  values: readonly T[],
+  getAmount: (value: T) => number,
+): number => values.reduce((total, value) => total + getAmount(value), 0);
 
-export const sumAmounts = (amounts: readonly number[]): number => sumBy(amounts, amount => amount);
+export const sumAmounts = (amounts: readonly number[]): number =>
+  sumBy(amounts, amount => amount);
 
 /** Returns `part / whole` as a percentage rounded half up to two decimals, or null when `whole` is 0. */
 export const calculateRate = (part: Cents, whole: Cents): number | null => {
   if (whole === 0) {
     return null;
   }
-  const basisPoints = (BigInt(part) * 20_000n + BigInt(whole)) / (BigInt(whole) * 2n);
+  const basisPoints =
+    (BigInt(part) * 20_000n + BigInt(whole)) / (BigInt(whole) * 2n);
   return Number(basisPoints) / 100;
 };
 
@@ -36,7 +40,10 @@ export const calculateRate = (part: Cents, whole: Cents): number | null => {
  * Splits `amount` in proportion to `weights` by the largest remainder method, so that the shares sum
  * to `amount` exactly. At least one weight must be positive unless `amount` is 0.
  */
-export const splitProportionally = (amount: Cents, weights: readonly Cents[]): Cents[] => {
+export const splitProportionally = (
+  amount: Cents,
+  weights: readonly Cents[],
+): Cents[] => {
   const totalWeight = sumAmounts(weights);
   if (amount === 0) {
     return weights.map(() => 0);
@@ -48,7 +55,10 @@ export const splitProportionally = (amount: Cents, weights: readonly Cents[]): C
   const products = weights.map(weight => BigInt(amount) * BigInt(weight));
   const shares = products.map(product => Number(product / BigInt(totalWeight)));
   const byRemainder = products
-    .map((product, index) => ({index, remainder: Number(product % BigInt(totalWeight))}))
+    .map((product, index) => ({
+      index,
+      remainder: Number(product % BigInt(totalWeight)),
+    }))
     .sort((a, b) => b.remainder - a.remainder || a.index - b.index);
   for (const {index} of byRemainder.slice(0, amount - sumAmounts(shares))) {
     shares[index] += 1;

@@ -1,8 +1,15 @@
+import {createFieldError} from './errors';
 import {sumAmounts} from './money';
 
 /** Modulo 11 check digit. Weights run from 2 to `maxWeight`, right to left, and then repeat. */
 const calculateCheckDigit = (body: string, maxWeight: number): number => {
-  const weightedValues = [...body].reverse().map((character, index) => (character.charCodeAt(0) - '0'.charCodeAt(0)) * (2 + (index % (maxWeight - 1))));
+  const weightedValues = [...body]
+    .reverse()
+    .map(
+      (character, index) =>
+        (character.charCodeAt(0) - '0'.charCodeAt(0)) *
+        (2 + (index % (maxWeight - 1))),
+    );
   const remainder = sumAmounts(weightedValues) % 11;
   return remainder < 2 ? 0 : 11 - remainder;
 };
@@ -27,5 +34,11 @@ export const isBrazilianTaxId = (text: string): boolean => {
 };
 
 /** Only organizations in BRL have their tax IDs validated. */
-export const isAcceptedTaxId = (taxId: string | null | undefined, currency: string): boolean =>
-  !taxId || currency !== 'BRL' || isBrazilianTaxId(taxId);
+export const assertValidTaxId = (
+  taxId: string | null,
+  currency: string,
+): void => {
+  if (taxId && currency === 'BRL' && !isBrazilianTaxId(taxId)) {
+    throw createFieldError('taxId', 'invalid_tax_id');
+  }
+};

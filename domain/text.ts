@@ -1,7 +1,15 @@
 /** Lowercases `text`, removes diacritics and collapses whitespace, for search and comparison. */
 export const normalizeText = (text: string): string =>
-  text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().replace(/\s+/g, ' ').trim();
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** Drops case, punctuation, leading zeros and a spreadsheet's trailing ".0" from a guide number or procedure code. */
 export const normalizeIdentifier = (identifier: string): string =>
-  normalizeText(identifier).replace(/\.0$/, '').replace(/[^a-z0-9]/g, '').replace(/^0+(?=.)/, '');
+  normalizeText(identifier)
+    .replace(/\.0$/, '')
+    .replace(/[^a-z0-9]/g, '')
+    .replace(/^0+(?=.)/, '');

@@ -6,17 +6,29 @@ export const MAX_PAGE_SIZE = 200;
 
 export const idSchema = z.guid().toLowerCase();
 
-export const createTextSchema = (maxLength: number) => z.string().trim().min(1).max(maxLength);
+export const createTextSchema = (maxLength: number) =>
+  z.string().trim().min(1).max(maxLength);
 
 /** A missing, null or blank value becomes null. */
 export const createOptionalTextSchema = (maxLength: number) =>
-  z.string().trim().max(maxLength).nullish().transform(text => text || null);
+  z
+    .string()
+    .trim()
+    .max(maxLength)
+    .nullish()
+    .transform(text => text || null);
 
 /** Accepts a number, or its digits as sent by a query string or a text field. */
 export const createIntegerSchema = (min: number, max: number) =>
   z
     .union([z.number(), z.string()])
-    .refine(value => /^\d+$/.test(String(value)) && Number(value) >= min && Number(value) <= max, failWith('out_of_range', {min, max}))
+    .refine(
+      value =>
+        /^\d+$/.test(String(value)) &&
+        Number(value) >= min &&
+        Number(value) <= max,
+      failWith('out_of_range', {min, max}),
+    )
     .transform(Number);
 
 export const amountSchema = z
@@ -26,9 +38,17 @@ export const amountSchema = z
   .refine(text => toCents(text) <= MAX_CENTS, failWith('amount_too_large'))
   .transform(toCents);
 
-export const positiveAmountSchema = amountSchema.refine(cents => cents > 0, failWith('zero_amount'));
+export const positiveAmountSchema = amountSchema.refine(
+  cents => cents > 0,
+  failWith('zero_amount'),
+);
 
-export const dateSchema = z.string().refine(text => z.regexes.date.test(text) && text >= '1900' && text < '3000', failWith('invalid_date'));
+export const dateSchema = z
+  .string()
+  .refine(
+    text => z.regexes.date.test(text) && text >= '1900' && text < '3000',
+    failWith('invalid_date'),
+  );
 
 export const pageQuerySchema = z.object({
   limit: createIntegerSchema(1, MAX_PAGE_SIZE).default(50),

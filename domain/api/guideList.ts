@@ -18,7 +18,9 @@ const guideFilterSchema = z.object({
   basis: z.enum(FIGURES).optional(),
 });
 
-export const guideListQuerySchema = guideFilterSchema.extend(pageQuerySchema.shape);
+export const guideListQuerySchema = guideFilterSchema.extend(
+  pageQuerySchema.shape,
+);
 
 export type GuideFilter = z.output<typeof guideFilterSchema>;
 export type GuideListQuery = z.output<typeof guideListQuerySchema>;

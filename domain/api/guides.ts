@@ -2,7 +2,14 @@ import {z} from 'zod';
 import type {IsoDate} from '../dates';
 import type {GuideStatus} from '../ledger/types';
 import type {Money} from '../money';
-import {amountSchema, createIntegerSchema, createOptionalTextSchema, createTextSchema, dateSchema, idSchema} from './common';
+import {
+  amountSchema,
+  createIntegerSchema,
+  createOptionalTextSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+} from './common';
 import {versionSchema, type Payment, type Rejection} from './ledger';
 
 export const MAX_ITEM_COUNT = 200;
@@ -30,9 +37,14 @@ export const guideFieldsSchema = z.object({
 
 const guideSourceSchema = z.enum(['manual', 'photo', 'import']);
 
-export const createGuideSchema = guideFieldsSchema.extend({id: idSchema.optional(), source: guideSourceSchema.optional()});
+export const createGuideSchema = guideFieldsSchema.extend({
+  id: idSchema.optional(),
+  source: guideSourceSchema.optional(),
+});
 export const updateGuideSchema = guideFieldsSchema.extend(versionSchema.shape);
-export const submitGuideSchema = versionSchema.extend({submittedOn: dateSchema.optional()});
+export const submitGuideSchema = versionSchema.extend({
+  submittedOn: dateSchema.optional(),
+});
 
 export type GuideSource = z.output<typeof guideSourceSchema>;
 export type GuideItemRequest = z.input<typeof guideItemSchema>;
@@ -58,10 +70,21 @@ export interface GuideItem {
 }
 
 export type GuideEventType =
-  | 'created' | 'edited' | 'submitted' | 'unsubmitted'
-  | 'paymentRecorded' | 'paymentVoided'
-  | 'rejectionAdded' | 'rejectionVoided' | 'lossAccepted'
-  | 'disputeFiled' | 'disputeWon' | 'disputePartiallyWon' | 'disputeLost' | 'disputeReopened' | 'disputeWithdrawn';
+  | 'created'
+  | 'edited'
+  | 'submitted'
+  | 'unsubmitted'
+  | 'paymentRecorded'
+  | 'paymentVoided'
+  | 'rejectionAdded'
+  | 'rejectionVoided'
+  | 'lossAccepted'
+  | 'disputeFiled'
+  | 'disputeWon'
+  | 'disputePartiallyWon'
+  | 'disputeLost'
+  | 'disputeReopened'
+  | 'disputeWithdrawn';
 
 export interface GuideEvent {
   type: GuideEventType;

@@ -3,12 +3,22 @@ import type {IsoDate} from '../dates';
 import type {DisputeStatus, RejectionState} from '../ledger/types';
 import type {Money} from '../money';
 import type {Reason} from '../reasons';
-import {amountSchema, createIntegerSchema, createOptionalTextSchema, createTextSchema, dateSchema, idSchema, positiveAmountSchema} from './common';
+import {
+  amountSchema,
+  createIntegerSchema,
+  createOptionalTextSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  positiveAmountSchema,
+} from './common';
 
 export const MAX_ARGUMENT_LENGTH = 4000;
 
 /** `version` is always the guide's. */
-export const versionSchema = z.object({version: createIntegerSchema(0, Number.MAX_SAFE_INTEGER)});
+export const versionSchema = z.object({
+  version: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
+});
 
 export const paymentSchema = versionSchema.extend({
   id: idSchema.optional(),

@@ -10,8 +10,14 @@ export const organizationSchema = z.object({
   id: idSchema.optional(),
   name: createTextSchema(120),
   taxId: createOptionalTextSchema(30),
-  currency: z.string().regex(/^[A-Z]{3}$/).default('BRL'),
-  timeZone: z.string().refine(isTimeZone, failWith('invalid')).default('America/Sao_Paulo'),
+  currency: z
+    .string()
+    .regex(/^[A-Z]{3}$/)
+    .default('BRL'),
+  timeZone: z
+    .string()
+    .refine(isTimeZone, failWith('invalid'))
+    .default('America/Sao_Paulo'),
 });
 
 export type OrganizationRequest = z.input<typeof organizationSchema>;

@@ -1,8 +1,16 @@
 import {z} from 'zod';
-import {createIntegerSchema, createOptionalTextSchema, createTextSchema, idSchema} from './common';
+import {
+  createIntegerSchema,
+  createOptionalTextSchema,
+  createTextSchema,
+  idSchema,
+} from './common';
 import type {ColumnMap} from './statements';
 
-const entrySchema = z.object({id: idSchema.optional(), active: z.boolean().default(true)});
+const entrySchema = z.object({
+  id: idSchema.optional(),
+  active: z.boolean().default(true),
+});
 
 export const companySchema = entrySchema.extend({
   name: createTextSchema(120),
@@ -59,4 +67,6 @@ export interface RegistryEntries {
 
 export type RegistryKind = keyof RegistryEntries;
 export type AnyRegistryEntry = RegistryEntries[RegistryKind];
-export type RegistryRequest = z.input<typeof companySchema | typeof doctorSchema | typeof agreementSchema>;
+export type RegistryRequest = z.input<
+  typeof companySchema | typeof doctorSchema | typeof agreementSchema
+>;

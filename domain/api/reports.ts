@@ -8,7 +8,10 @@ export type Figure = (typeof FIGURES)[number];
 
 export const reportQuerySchema = z
   .object({from: dateSchema, to: dateSchema, companyId: idSchema.optional()})
-  .refine(({from, to}) => from <= to, {...failWith('invalid_period'), path: ['to']});
+  .refine(({from, to}) => from <= to, {
+    ...failWith('invalid_period'),
+    path: ['to'],
+  });
 
 export type ReportQuery = z.output<typeof reportQuerySchema>;
 

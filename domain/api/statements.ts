@@ -1,8 +1,18 @@
 import {z} from 'zod';
 import type {IsoDate} from '../dates';
-import {LINE_RESULTS, type Difference, type Hold, type LineResult} from '../matching/types';
+import {
+  LINE_RESULTS,
+  type Difference,
+  type Hold,
+  type LineResult,
+} from '../matching/types';
 import type {Money} from '../money';
-import {createTextSchema, dateSchema, idSchema, pageQuerySchema} from './common';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  pageQuerySchema,
+} from './common';
 
 export const MAX_STATEMENT_BYTES = 5 * 1024 * 1024;
 export const MAX_STATEMENT_LINES = 10_000;
@@ -41,9 +51,14 @@ export const uploadSchema = z.object({
   encoding: z.enum(ENCODINGS).optional(),
 });
 
-export const runSchema = z.object({columnMap: columnMapSchema, paidOn: dateSchema.optional()});
+export const runSchema = z.object({
+  columnMap: columnMapSchema,
+  paidOn: dateSchema.optional(),
+});
 export const applySchema = z.object({paidOn: dateSchema.optional()});
-export const lineListQuerySchema = pageQuerySchema.extend({result: z.enum(LINE_RESULTS).optional()});
+export const lineListQuerySchema = pageQuerySchema.extend({
+  result: z.enum(LINE_RESULTS).optional(),
+});
 
 export type ColumnMap = z.output<typeof columnMapSchema>;
 export type UploadInput = z.output<typeof uploadSchema>;

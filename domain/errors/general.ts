@@ -19,7 +19,6 @@ export const GENERAL_ERRORS = {
   invalid_period: [422, 'The period cannot end before it starts.'],
   invalid_tax_id: [422, 'Enter a valid CPF or CNPJ.'],
   unknown_reference: [422, 'This entry no longer exists. Choose another.'],
-  inactive_reference: [422, 'This entry is deactivated. Choose another.'],
   rate_limited: [429, 'Too many attempts. Try again in a minute.'],
   internal: [500, 'Something went wrong on the server. Try again.'],
 } as const;

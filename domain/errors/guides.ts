@@ -9,15 +9,43 @@ export const GUIDE_ERRORS = {
   dispute_not_open: [409, 'This dispute has already ended.'],
   dispute_not_latest: [409, 'Only the latest dispute can be reopened.'],
   number_taken: [422, 'This agreement already has a guide with this number.'],
-  items_required: [422, 'Add at least one item with a price before submitting.'],
+  items_required: [
+    422,
+    'Add at least one item with a price before submitting.',
+  ],
   before_service_date: [422, 'The date cannot be before the service date.'],
-  overpayment: [422, 'This is {{excess, money}} more than the guide can still receive.'],
-  rejection_exceeds_open: [422, 'A rejection cannot exceed the {{max, money}} still open.'],
-  rejection_exceeds_item: [422, 'A rejection cannot exceed the {{max, money}} open on this item.'],
+  after_submission_date: [
+    422,
+    'The service date cannot be after the day the guide was submitted.',
+  ],
+  overpayment: [
+    422,
+    'This is {{excess, money}} more than the guide can still receive.',
+  ],
+  rejection_exceeds_open: [
+    422,
+    'A rejection cannot exceed the {{max, money}} still open.',
+  ],
+  rejection_exceeds_item: [
+    422,
+    'A rejection cannot exceed the {{max, money}} open on this item.',
+  ],
   claim_exceeds_rejection: [422, 'You can claim at most {{max, money}}.'],
-  recovered_exceeds_claim: [422, 'The recovered amount cannot exceed the {{max, money}} claimed.'],
+  recovered_exceeds_claim: [
+    422,
+    'The recovered amount cannot exceed the {{max, money}} claimed.',
+  ],
   agreement_fixed: [422, 'The agreement cannot change once money is posted.'],
-  billed_below_posted: [422, 'The total cannot go below the {{min, money}} already received or rejected.'],
-  item_below_rejected: [422, 'Item {{procedureCode}} cannot go below the {{min, money}} rejected on it.'],
-  item_has_money: [422, 'Item {{procedureCode}} has payments or rejections and cannot be removed.'],
+  billed_below_posted: [
+    422,
+    'The total cannot go below the {{min, money}} already received or rejected.',
+  ],
+  item_below_rejected: [
+    422,
+    'Item {{procedureCode}} cannot go below the {{min, money}} rejected on it.',
+  ],
+  item_has_money: [
+    422,
+    'Item {{procedureCode}} has payments or rejections and cannot be removed.',
+  ],
 } as const;

@@ -4,7 +4,12 @@ import {ORGANIZATION_ERRORS} from './organizations';
 import {STATEMENT_ERRORS} from './statements';
 
 /** Each error code's HTTP status and English message, in i18next template syntax. */
-export const ERRORS = {...GENERAL_ERRORS, ...GUIDE_ERRORS, ...ORGANIZATION_ERRORS, ...STATEMENT_ERRORS};
+export const ERRORS = {
+  ...GENERAL_ERRORS,
+  ...GUIDE_ERRORS,
+  ...ORGANIZATION_ERRORS,
+  ...STATEMENT_ERRORS,
+};
 
 export type ErrorCode = keyof typeof ERRORS;
 export type ErrorParams = Record<string, string | number>;
@@ -19,9 +24,14 @@ export interface ErrorBody extends ErrorDetail {
   fields?: Record<string, ErrorDetail>;
 }
 
-export const createErrorDetail = (code: ErrorCode, params?: ErrorParams): ErrorDetail => {
+export const createErrorDetail = (
+  code: ErrorCode,
+  params?: ErrorParams,
+): ErrorDetail => {
   const [, template] = ERRORS[code];
-  const message = template.replace(/{{(\w+)[^}]*}}/g, (_, name: string) => String(params?.[name]));
+  const message = template.replace(/{{(\w+)[^}]*}}/g, (_, name: string) =>
+    String(params?.[name]),
+  );
   return {code, message, params};
 };
 
@@ -30,7 +40,11 @@ export class AppError extends Error {
   readonly status: number;
   readonly body: ErrorBody;
 
-  constructor(code: ErrorCode, params?: ErrorParams, fields?: ErrorBody['fields']) {
+  constructor(
+    code: ErrorCode,
+    params?: ErrorParams,
+    fields?: ErrorBody['fields'],
+  ) {
     super(code);
     [this.status] = ERRORS[code];
     this.body = {...createErrorDetail(code, params), fields};
@@ -38,5 +52,9 @@ export class AppError extends Error {
 }
 
 /** Creates an error that a form shows under the field at `path`. */
-export const createFieldError = (path: string, code: ErrorCode, params?: ErrorParams): AppError =>
+export const createFieldError = (
+  path: string,
+  code: ErrorCode,
+  params?: ErrorParams,
+): AppError =>
   new AppError(code, params, {[path]: createErrorDetail(code, params)});

@@ -17,27 +17,54 @@ interface Preference {
   isTarget: boolean[];
 }
 
-const addVectors = (a: Cents[], b: Cents[]) => a.map((value, index) => value + b[index]);
-const subtractVectors = (a: Cents[], b: Cents[]) => a.map((value, index) => value - b[index]);
+const addVectors = (a: Cents[], b: Cents[]) =>
+  a.map((value, index) => value + b[index]);
+const subtractVectors = (a: Cents[], b: Cents[]) =>
+  a.map((value, index) => value - b[index]);
 
-export const hasProcedureCode = (item: LedgerItem, procedureCode: string | null): boolean =>
-  procedureCode !== null && (item.procedureCode === procedureCode || normalizeIdentifier(item.procedureCode) === normalizeIdentifier(procedureCode));
+export const hasProcedureCode = (
+  item: LedgerItem,
+  procedureCode: string | null,
+): boolean =>
+  procedureCode !== null &&
+  (item.procedureCode === procedureCode ||
+    normalizeIdentifier(item.procedureCode) ===
+      normalizeIdentifier(procedureCode));
 
 /**
  * Distributes `amount` within `capacities`: to each preference's items first, and the rest to all
  * items in proportion to their remaining capacity. Also returns what is left of each preference.
  */
-const distributeAmount = (amount: Cents, capacities: Cents[], preferences: Preference[]) => {
+const distributeAmount = (
+  amount: Cents,
+  capacities: Cents[],
+  preferences: Preference[],
+) => {
   let available = capacities;
   let remaining = amount;
   const unmetPreferences = preferences.map(preference => {
-    const weights = available.map((capacity, index) => (preference.isTarget[index] ? capacity : 0));
-    const assigned = Math.min(preference.amount, remaining, sumAmounts(weights));
-    available = subtractVectors(available, splitProportionally(assigned, weights));
+    const weights = available.map((capacity, index) =>
+      preference.isTarget[index] ? capacity : 0,
+    );
+    const assigned = Math.min(
+      preference.amount,
+      remaining,
+      sumAmounts(weights),
+    );
+    available = subtractVectors(
+      available,
+      splitProportionally(assigned, weights),
+    );
     remaining -= assigned;
-    return {isTarget: preference.isTarget, amount: preference.amount - assigned};
+    return {
+      isTarget: preference.isTarget,
+      amount: preference.amount - assigned,
+    };
   });
-  available = subtractVectors(available, splitProportionally(remaining, available));
+  available = subtractVectors(
+    available,
+    splitProportionally(remaining, available),
+  );
   return {shares: subtractVectors(capacities, available), unmetPreferences};
 };
 
@@ -50,21 +77,41 @@ export const allocateToItems = (ledger: Ledger, totals: Totals): Allocation => {
     split,
     sequence: split.payment.sequence,
     amount: split.settlement,
-    preferences: split.payment.parts.map(part => ({amount: part.amount, isTarget: items.map(item => hasProcedureCode(item, part.procedureCode))})),
+    preferences: split.payment.parts.map(part => ({
+      amount: part.amount,
+      isTarget: items.map(item => hasProcedureCode(item, part.procedureCode)),
+    })),
   }));
-  const rejectionSteps = excludeVoided(ledger.rejections).map(({sequence, amount, itemId, procedureCode}) => ({
-    split: null,
-    sequence,
-    amount,
-    preferences: [{amount, isTarget: items.map(item => (itemId === null ? hasProcedureCode(item, procedureCode) : item.id === itemId))}],
-  }));
-  const steps = [...paymentSteps, ...rejectionSteps].sort((a, b) => a.sequence - b.sequence);
+  const rejectionSteps = excludeVoided(ledger.rejections).map(
+    ({sequence, amount, itemId, procedureCode}) => ({
+      split: null,
+      sequence,
+      amount,
+      preferences: [
+        {
+          amount,
+          isTarget: items.map(item =>
+            itemId === null
+              ? hasProcedureCode(item, procedureCode)
+              : item.id === itemId,
+          ),
+        },
+      ],
+    }),
+  );
+  const steps = [...paymentSteps, ...rejectionSteps].sort(
+    (a, b) => a.sequence - b.sequence,
+  );
 
   let open = itemTotals;
   let rejected = items.map(() => 0);
   const settlements = [];
   for (const {split, amount, preferences} of steps) {
-    const {shares, unmetPreferences} = distributeAmount(amount, open, preferences);
+    const {shares, unmetPreferences} = distributeAmount(
+      amount,
+      open,
+      preferences,
+    );
     open = subtractVectors(open, shares);
     if (split) {
       settlements.push({split, shares, unmetPreferences});
@@ -77,10 +124,17 @@ export const allocateToItems = (ledger: Ledger, totals: Totals): Allocation => {
   let unrecovered = rejected;
   const sharesByPayment = new Map<LedgerPayment, Cents[]>();
   for (const {split, shares, unmetPreferences} of settlements) {
-    const recoveryShares = distributeAmount(split.recovery, unrecovered, unmetPreferences).shares;
+    const recoveryShares = distributeAmount(
+      split.recovery,
+      unrecovered,
+      unmetPreferences,
+    ).shares;
     const overpaidShares = splitProportionally(split.overpaid, itemTotals);
     unrecovered = subtractVectors(unrecovered, recoveryShares);
-    sharesByPayment.set(split.payment, addVectors(shares, addVectors(recoveryShares, overpaidShares)));
+    sharesByPayment.set(
+      split.payment,
+      addVectors(shares, addVectors(recoveryShares, overpaidShares)),
+    );
   }
   return {open, rejected, sharesByPayment};
 };

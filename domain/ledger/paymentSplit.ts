@@ -11,13 +11,18 @@ export interface PaymentSplit {
 }
 
 /** Attributes the guide's settled, recovered and overpaid cash to its individual payments. */
-export const splitPayments = (ledger: Ledger, totals: Totals): PaymentSplit[] => {
+export const splitPayments = (
+  ledger: Ledger,
+  totals: Totals,
+): PaymentSplit[] => {
   const payments = excludeVoided(ledger.payments);
   let remainingSettlement = totals.received - totals.overpaid;
   let remainingRecovery = totals.recovery;
 
   const markedAmounts = payments.map(payment => {
-    const marked = payment.markedAsRecovery ? Math.min(payment.amount, remainingRecovery) : 0;
+    const marked = payment.markedAsRecovery
+      ? Math.min(payment.amount, remainingRecovery)
+      : 0;
     remainingRecovery -= marked;
     return marked;
   });
@@ -28,6 +33,11 @@ export const splitPayments = (ledger: Ledger, totals: Totals): PaymentSplit[] =>
     const unmarkedRecovery = Math.min(unmarked - settlement, remainingRecovery);
     remainingSettlement -= settlement;
     remainingRecovery -= unmarkedRecovery;
-    return {payment, settlement, recovery: markedAmounts[index] + unmarkedRecovery, overpaid: unmarked - settlement - unmarkedRecovery};
+    return {
+      payment,
+      settlement,
+      recovery: markedAmounts[index] + unmarkedRecovery,
+      overpaid: unmarked - settlement - unmarkedRecovery,
+    };
   });
 };

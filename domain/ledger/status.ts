@@ -1,11 +1,24 @@
 import type {IsoDate} from '../dates';
 import type {Totals} from './totals';
-import type {GuideStatus, Ledger, LedgerRejection, RejectionState} from './types';
+import type {
+  GuideStatus,
+  Ledger,
+  LedgerRejection,
+  RejectionState,
+} from './types';
 
 /** The statuses in which a guide becomes overdue after its due date. */
-export const UNRESOLVED_STATUSES: readonly GuideStatus[] = ['submitted', 'partial', 'denied', 'disputed'];
+export const UNRESOLVED_STATUSES: readonly GuideStatus[] = [
+  'submitted',
+  'partial',
+  'denied',
+  'disputed',
+];
 
-export const deriveRejectionState = (rejection: LedgerRejection, totals: Totals): RejectionState => {
+export const deriveRejectionState = (
+  rejection: LedgerRejection,
+  totals: Totals,
+): RejectionState => {
   if (rejection.voidedAt !== null) {
     return 'voided';
   }
@@ -23,7 +36,9 @@ export const deriveStatus = (ledger: Ledger, totals: Totals): GuideStatus => {
   if (ledger.submittedOn === null) {
     return 'draft';
   }
-  const states = ledger.rejections.map(rejection => deriveRejectionState(rejection, totals));
+  const states = ledger.rejections.map(rejection =>
+    deriveRejectionState(rejection, totals),
+  );
   if (states.includes('disputed')) {
     return 'disputed';
   }
@@ -39,5 +54,8 @@ export const deriveStatus = (ledger: Ledger, totals: Totals): GuideStatus => {
   return totals.received + totals.rejected > 0 ? 'partial' : 'submitted';
 };
 
-export const isOverdue = ({status, dueDate}: {status: GuideStatus; dueDate: IsoDate | null}, today: IsoDate): boolean =>
+export const isOverdue = (
+  {status, dueDate}: {status: GuideStatus; dueDate: IsoDate | null},
+  today: IsoDate,
+): boolean =>
   dueDate !== null && today > dueDate && UNRESOLVED_STATUSES.includes(status);

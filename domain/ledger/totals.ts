@@ -18,13 +18,18 @@ export interface Totals {
   overpaid: Cents;
 }
 
-export const excludeVoided = <Entry extends LedgerEntry>(entries: Entry[]): Entry[] => entries.filter(entry => entry.voidedAt === null);
+export const excludeVoided = <Entry extends LedgerEntry>(
+  entries: Entry[],
+): Entry[] => entries.filter(entry => entry.voidedAt === null);
 
-const sumEntries = (entries: LedgerEntry[]): Cents => sumBy(entries, entry => entry.amount);
+const sumEntries = (entries: LedgerEntry[]): Cents =>
+  sumBy(entries, entry => entry.amount);
 
-const sumWon = (rejection: LedgerRejection): Cents => sumBy(rejection.disputes, dispute => dispute.recoveredAmount);
+const sumWon = (rejection: LedgerRejection): Cents =>
+  sumBy(rejection.disputes, dispute => dispute.recoveredAmount);
 
-export const getClaimableAmount = (rejection: LedgerRejection): Cents => rejection.amount - sumWon(rejection);
+export const getClaimableAmount = (rejection: LedgerRejection): Cents =>
+  rejection.amount - sumWon(rejection);
 
 export const calculateTotals = (ledger: Ledger): Totals => {
   const payments = excludeVoided(ledger.payments);
@@ -32,12 +37,17 @@ export const calculateTotals = (ledger: Ledger): Totals => {
 
   const billed = sumBy(ledger.items, item => item.total);
   const cash = sumEntries(payments);
-  const marked = sumEntries(payments.filter(payment => payment.markedAsRecovery));
+  const marked = sumEntries(
+    payments.filter(payment => payment.markedAsRecovery),
+  );
   const rejected = sumEntries(rejections);
   const won = sumBy(rejections, sumWon);
 
   // Unmarked cash settles the open amount first; only the excess is recovery.
-  const recovery = Math.min(rejected, Math.max(marked, cash - (billed - rejected)));
+  const recovery = Math.min(
+    rejected,
+    Math.max(marked, cash - (billed - rejected)),
+  );
   const received = cash - recovery;
   return {
     billed,
@@ -53,6 +63,8 @@ export const calculateTotals = (ledger: Ledger): Totals => {
 };
 
 /** Tells whether a new payment of `amount` pays a won dispute instead of the open amount. */
-export const isRecoveryPayment = (totals: Totals, amount: Cents): boolean => amount === totals.wonUnpaid && amount !== totals.open;
+export const isRecoveryPayment = (totals: Totals, amount: Cents): boolean =>
+  amount === totals.wonUnpaid && amount !== totals.open;
 
-export const hasPostedMoney = (totals: Totals): boolean => totals.cash + totals.rejected > 0;
+export const hasPostedMoney = (totals: Totals): boolean =>
+  totals.cash + totals.rejected > 0;

@@ -1,13 +1,30 @@
 import type {IsoDate} from '../dates';
 import type {Cents} from '../money';
 
-export const GUIDE_STATUSES = ['draft', 'submitted', 'partial', 'paid', 'denied', 'disputed', 'closed'] as const;
+export const GUIDE_STATUSES = [
+  'draft',
+  'submitted',
+  'partial',
+  'paid',
+  'denied',
+  'disputed',
+  'closed',
+] as const;
 export type GuideStatus = (typeof GUIDE_STATUSES)[number];
 
 export type DisputeStatus = 'open' | 'won' | 'partial' | 'lost';
 
 /** `pending` and `disputed` are the unsettled states. */
-export const REJECTION_STATES = ['pending', 'disputed', 'won', 'partial', 'lost', 'accepted', 'recovered', 'voided'] as const;
+export const REJECTION_STATES = [
+  'pending',
+  'disputed',
+  'won',
+  'partial',
+  'lost',
+  'accepted',
+  'recovered',
+  'voided',
+] as const;
 export type RejectionState = (typeof REJECTION_STATES)[number];
 
 export interface LedgerItem {

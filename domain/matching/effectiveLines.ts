@@ -1,9 +1,11 @@
 import {sumBy, type Cents} from '../money';
 import type {StatementLine} from './types';
 
-export const sumPaid = (lines: StatementLine[]): Cents => sumBy(lines, line => line.paidAmount);
+export const sumPaid = (lines: StatementLine[]): Cents =>
+  sumBy(lines, line => line.paidAmount);
 
-export const sumRejected = (lines: StatementLine[]): Cents => sumBy(lines, line => line.rejectedAmount);
+export const sumRejected = (lines: StatementLine[]): Cents =>
+  sumBy(lines, line => line.rejectedAmount);
 
 /** Returns one guide's lines with the amounts that remain to post after the user's decisions. */
 export const getEffectiveLines = (lines: StatementLine[]): StatementLine[] => {
@@ -12,10 +14,20 @@ export const getEffectiveLines = (lines: StatementLine[]): StatementLine[] => {
   const reversesPayment = sumPaid(activeLines) < 0;
   return activeLines.map(line => {
     if (line.decision.asRejected) {
-      return {...line, paidAmount: 0, rejectedAmount: line.paidAmount + line.rejectedAmount};
+      return {
+        ...line,
+        paidAmount: 0,
+        rejectedAmount: line.paidAmount + line.rejectedAmount,
+      };
     }
     if (line.decision.paymentOnly) {
-      return {...line, paidAmount: reversesPayment ? Math.max(0, line.paidAmount) : line.paidAmount, rejectedAmount: 0};
+      return {
+        ...line,
+        paidAmount: reversesPayment
+          ? Math.max(0, line.paidAmount)
+          : line.paidAmount,
+        rejectedAmount: 0,
+      };
     }
     return line;
   });

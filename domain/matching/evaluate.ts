@@ -2,7 +2,14 @@ import {calculateTotals, excludeVoided, type Totals} from '../ledger/totals';
 import type {Ledger} from '../ledger/types';
 import type {Cents} from '../money';
 import {getEffectiveLines, sumPaid, sumRejected} from './effectiveLines';
-import {HOLDS, TOLERANCE, type Difference, type Hold, type LineResult, type StatementLine} from './types';
+import {
+  HOLDS,
+  TOLERANCE,
+  type Difference,
+  type Hold,
+  type LineResult,
+  type StatementLine,
+} from './types';
 
 export interface Evaluation {
   /** One result for each line, in the order given. */
@@ -13,9 +20,13 @@ export interface Evaluation {
 
 const isWithinTolerance = (a: Cents, b: Cents) => Math.abs(a - b) <= TOLERANCE;
 
-const isWaived = (line: StatementLine, hold: Hold) => line.decision.waivedHolds?.includes(hold) ?? false;
+const isWaived = (line: StatementLine, hold: Hold) =>
+  line.decision.waivedHolds?.includes(hold) ?? false;
 
-const findDifference = (totals: Totals, lines: StatementLine[]): Difference | null => {
+const findDifference = (
+  totals: Totals,
+  lines: StatementLine[],
+): Difference | null => {
   const paid = sumPaid(lines);
   const accounted = paid + sumRejected(lines);
   if (isWithinTolerance(accounted, totals.open)) {
@@ -24,22 +35,42 @@ const findDifference = (totals: Totals, lines: StatementLine[]): Difference | nu
   if (paid === 0 && accounted === 0) {
     return 'nothingPaid';
   }
-  if (totals.wonUnpaid > 0 && (paid === totals.wonUnpaid || isWithinTolerance(paid, totals.open + totals.wonUnpaid))) {
+  if (
+    totals.wonUnpaid > 0 &&
+    (paid === totals.wonUnpaid ||
+      isWithinTolerance(paid, totals.open + totals.wonUnpaid))
+  ) {
     return 'paysWonDispute';
   }
   return accounted < totals.open ? 'short' : 'over';
 };
 
-const repeatsPostedAmount = (ledger: Ledger, lines: StatementLine[]): boolean => {
-  const isPaidByLines = (amount: Cents) => amount === sumPaid(lines) || lines.some(line => line.paidAmount === amount);
-  const isRejectedByLines = (amount: Cents) => amount === sumRejected(lines) || lines.some(line => line.rejectedAmount === amount);
+const repeatsPostedAmount = (
+  ledger: Ledger,
+  lines: StatementLine[],
+): boolean => {
+  const isPaidByLines = (amount: Cents) =>
+    amount === sumPaid(lines) || lines.some(line => line.paidAmount === amount);
+  const isRejectedByLines = (amount: Cents) =>
+    amount === sumRejected(lines) ||
+    lines.some(line => line.rejectedAmount === amount);
   return (
-    excludeVoided(ledger.payments).some(payment => isPaidByLines(payment.amount) || payment.parts.some(part => isPaidByLines(part.amount))) ||
-    excludeVoided(ledger.rejections).some(rejection => isRejectedByLines(rejection.amount))
+    excludeVoided(ledger.payments).some(
+      payment =>
+        isPaidByLines(payment.amount) ||
+        payment.parts.some(part => isPaidByLines(part.amount)),
+    ) ||
+    excludeVoided(ledger.rejections).some(rejection =>
+      isRejectedByLines(rejection.amount),
+    )
   );
 };
 
-const findHold = (ledger: Ledger, totals: Totals, lines: StatementLine[]): Hold | null => {
+const findHold = (
+  ledger: Ledger,
+  totals: Totals,
+  lines: StatementLine[],
+): Hold | null => {
   const paid = sumPaid(lines);
   const rejected = sumRejected(lines);
   const applies: Record<Hold, boolean> = {
@@ -51,21 +82,36 @@ const findHold = (ledger: Ledger, totals: Totals, lines: StatementLine[]): Hold 
     overpaid: paid > totals.open + totals.wonUnpaid + TOLERANCE,
     unclear: lines.some(line => line.unclear && !isWaived(line, 'unclear')),
   };
-  return HOLDS.find(hold => applies[hold] && !lines.every(line => isWaived(line, hold))) ?? null;
+  return (
+    HOLDS.find(
+      hold => applies[hold] && !lines.every(line => isWaived(line, hold)),
+    ) ?? null
+  );
 };
 
 /** Evaluates all of one guide's lines together. `ledger` is null when they name no known guide. */
-export const evaluateLines = (ledger: Ledger | null, lines: StatementLine[]): Evaluation => {
+export const evaluateLines = (
+  ledger: Ledger | null,
+  lines: StatementLine[],
+): Evaluation => {
   const effectiveLines = getEffectiveLines(lines);
   const isIgnored = effectiveLines.length === 0;
   if (!ledger) {
-    return {results: lines.map(() => 'notFound'), difference: null, hold: isIgnored ? null : 'notFound'};
+    return {
+      results: lines.map(() => 'notFound'),
+      difference: null,
+      hold: isIgnored ? null : 'notFound',
+    };
   }
   const totals = calculateTotals(ledger);
   const difference = findDifference(totals, isIgnored ? lines : effectiveLines);
   const paymentResult = difference === null ? 'matched' : 'differs';
   return {
-    results: lines.map(line => (line.rejectedAmount > 0 || line.decision.asRejected ? 'rejected' : paymentResult)),
+    results: lines.map(line =>
+      line.rejectedAmount > 0 || line.decision.asRejected
+        ? 'rejected'
+        : paymentResult,
+    ),
     difference,
     hold: findHold(ledger, totals, effectiveLines),
   };

@@ -29,7 +29,10 @@ export interface PostingPlan {
 }
 
 /** Keeps the positive entries, reducing the last ones until their amounts sum to at most `limit`. */
-const capEntries = <Entry extends {amount: Cents}>(entries: Entry[], limit: Cents): Entry[] => {
+const capEntries = <Entry extends {amount: Cents}>(
+  entries: Entry[],
+  limit: Cents,
+): Entry[] => {
   const cappedEntries: Entry[] = [];
   let remaining = limit;
   for (const entry of entries) {
@@ -42,19 +45,31 @@ const capEntries = <Entry extends {amount: Cents}>(entries: Entry[], limit: Cent
   return cappedEntries;
 };
 
-const planPayments = (lines: StatementLine[], batchDate: IsoDate): PlannedPayment[] => {
+const planPayments = (
+  lines: StatementLine[],
+  batchDate: IsoDate,
+): PlannedPayment[] => {
   const linesByDate = groupByKey(lines, line => line.paidOn ?? batchDate);
   const payments = [...linesByDate]
     .map(([paidOn, dateLines]) => ({
       paidOn,
       amount: sumPaid(dateLines),
-      parts: dateLines.filter(line => line.paidAmount > 0).map(line => ({procedureCode: line.procedureCode, amount: line.paidAmount})),
+      parts: dateLines
+        .filter(line => line.paidAmount > 0)
+        .map(line => ({
+          procedureCode: line.procedureCode,
+          amount: line.paidAmount,
+        })),
     }))
     .sort((a, b) => a.paidOn.localeCompare(b.paidOn));
   return capEntries(payments, sumPaid(lines));
 };
 
-const planRejections = (lines: StatementLine[], batchDate: IsoDate, open: Cents): PlannedRejection[] => {
+const planRejections = (
+  lines: StatementLine[],
+  batchDate: IsoDate,
+  open: Cents,
+): PlannedRejection[] => {
   const rejections = lines.map(line => ({
     amount: line.rejectedAmount,
     rejectedOn: line.paidOn ?? batchDate,
@@ -63,33 +78,74 @@ const planRejections = (lines: StatementLine[], batchDate: IsoDate, open: Cents)
     reasonText: line.reasonText ?? '',
     accepted: false,
   }));
-  return capEntries(rejections, Math.min(sumRejected(lines), open - sumPaid(lines)));
+  return capEntries(
+    rejections,
+    Math.min(sumRejected(lines), open - sumPaid(lines)),
+  );
 };
 
 /** Simulates the posting, because a payment marked as recovery does not reduce the open amount. */
-const calculateOpenAfter = (ledger: Ledger, rejected: Cents, payments: PlannedPayment[]): Cents => {
+const calculateOpenAfter = (
+  ledger: Ledger,
+  rejected: Cents,
+  payments: PlannedPayment[],
+): Cents => {
   const simulated: Ledger = {
     submittedOn: ledger.submittedOn,
     items: ledger.items,
     payments: [...ledger.payments],
-    rejections: [...ledger.rejections, {sequence: 0, voidedAt: null, amount: rejected, itemId: null, procedureCode: null, acceptedAt: null, disputes: []}],
+    rejections: [
+      ...ledger.rejections,
+      {
+        sequence: 0,
+        voidedAt: null,
+        amount: rejected,
+        itemId: null,
+        procedureCode: null,
+        acceptedAt: null,
+        disputes: [],
+      },
+    ],
   };
   for (const {amount, parts} of payments) {
-    const markedAsRecovery = isRecoveryPayment(calculateTotals(simulated), amount);
-    simulated.payments.push({sequence: 0, voidedAt: null, amount, parts, markedAsRecovery});
+    const markedAsRecovery = isRecoveryPayment(
+      calculateTotals(simulated),
+      amount,
+    );
+    simulated.payments.push({
+      sequence: 0,
+      voidedAt: null,
+      amount,
+      parts,
+      markedAsRecovery,
+    });
   }
   return calculateTotals(simulated).open;
 };
 
 /** Plans what one guide's lines post. The lines must have no hold. */
-export const planPosting = (ledger: Ledger, statementLines: StatementLine[], batchDate: IsoDate): PostingPlan => {
+export const planPosting = (
+  ledger: Ledger,
+  statementLines: StatementLine[],
+  batchDate: IsoDate,
+): PostingPlan => {
   const lines = getEffectiveLines(statementLines);
-  const rejections = planRejections(lines, batchDate, calculateTotals(ledger).open);
+  const rejections = planRejections(
+    lines,
+    batchDate,
+    calculateTotals(ledger).open,
+  );
   const payments = planPayments(lines, batchDate);
 
-  const openAfter = calculateOpenAfter(ledger, sumBy(rejections, rejection => rejection.amount), payments);
-  const isRounding = openAfter === TOLERANCE && rejections.length + payments.length > 0;
-  const rejectsRest = openAfter > 0 && lines.some(line => line.decision.rejectRest);
+  const openAfter = calculateOpenAfter(
+    ledger,
+    sumBy(rejections, rejection => rejection.amount),
+    payments,
+  );
+  const isRounding =
+    openAfter === TOLERANCE && rejections.length + payments.length > 0;
+  const rejectsRest =
+    openAfter > 0 && lines.some(line => line.decision.rejectRest);
   if (!isRounding && !rejectsRest) {
     return {rejections, payments, remainder: null};
   }

@@ -1,11 +1,24 @@
 import type {IsoDate} from '../dates';
 import type {Cents} from '../money';
 
-export const LINE_RESULTS = ['matched', 'differs', 'rejected', 'notFound'] as const;
+export const LINE_RESULTS = [
+  'matched',
+  'differs',
+  'rejected',
+  'notFound',
+] as const;
 export type LineResult = (typeof LINE_RESULTS)[number];
 
 /** In evaluation order: the first hold that applies wins. */
-export const HOLDS = ['notFound', 'draft', 'reversal', 'duplicate', 'overCap', 'overpaid', 'unclear'] as const;
+export const HOLDS = [
+  'notFound',
+  'draft',
+  'reversal',
+  'duplicate',
+  'overCap',
+  'overpaid',
+  'unclear',
+] as const;
 export type Hold = (typeof HOLDS)[number];
 
 /** Why a guide's lines do not equal its open amount. */

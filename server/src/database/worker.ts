@@ -1,0 +1,31 @@
+import Piscina from 'piscina';
+import {AppError} from '../../../domain/errors';
+import type {Scope} from '../scope';
+import {Connection} from './connection';
+import {JOBS, type JobName, type JobOutcome} from './jobs';
+
+interface JobRequest {
+  name: JobName;
+  scope: Scope;
+  /** `Database.runJob` checks this type against the job's name. */
+  input: never;
+}
+
+const db = new Connection(Piscina.workerData.databasePath);
+
+const executeJob = ({name, scope, input}: JobRequest): JobOutcome<unknown> => {
+  try {
+    return {
+      result: db.sqlite
+        .transaction(() => JOBS[name](db, scope, input))
+        .immediate(),
+    };
+  } catch (error) {
+    if (error instanceof AppError) {
+      return {error: error.body};
+    }
+    throw error;
+  }
+};
+
+export default executeJob;

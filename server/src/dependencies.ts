@@ -1,0 +1,18 @@
+import type {Logger} from 'pino';
+import type {IdTokenVerifier} from './auth/idToken';
+import type {Database} from './database/database';
+import type {RateLimits} from './http/rateLimits';
+import type {Mailer} from './mail/mailer';
+
+/** Everything that the Express app receives from its entry point. */
+export interface AppDependencies {
+  database: Database;
+  verifyIdToken: IdTokenVerifier;
+  mailer: Mailer;
+  getCurrentTime: () => Date;
+  logger: Logger;
+  /** Holds one subdirectory of photos for each organization, named by its UUID. */
+  mediaDirectory: string;
+  rateLimits: RateLimits;
+  trustedProxyCount: number;
+}

@@ -1,0 +1,52 @@
+import type {GuideEventType} from '../../../domain/api/guides';
+import type {IsoDate} from '../../../domain/dates';
+import type {
+  Ledger,
+  LedgerDispute,
+  LedgerItem,
+  LedgerPayment,
+  LedgerRejection,
+  RejectionState,
+} from '../../../domain/ledger/types';
+import type {Cents} from '../../../domain/money';
+
+export interface StoredItem extends LedgerItem {
+  rejectedTotal: Cents;
+}
+
+export interface StoredPayment extends LedgerPayment {
+  id: number;
+  paidOn: IsoDate;
+}
+
+export interface StoredDispute extends LedgerDispute {
+  id: number;
+  rejectionId: number;
+}
+
+export interface StoredRejection extends LedgerRejection {
+  id: number;
+  reasonKey: string;
+  state: RejectionState;
+  disputes: StoredDispute[];
+}
+
+export interface PendingEvent {
+  type: GuideEventType;
+  amount?: Cents;
+  reason?: string;
+}
+
+/** A guide's ledger during one write: load it, change it through `entries.ts`, then call saveLedger. */
+export interface StoredLedger extends Ledger {
+  guideId: number;
+  agreementId: number;
+  version: number;
+  serviceDate: IsoDate;
+  submittedAt: string | null;
+  dueDate: IsoDate | null;
+  items: StoredItem[];
+  payments: StoredPayment[];
+  rejections: StoredRejection[];
+  pendingEvents: PendingEvent[];
+}

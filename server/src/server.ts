@@ -1,0 +1,57 @@
+import {once} from 'node:events';
+import {mkdirSync} from 'node:fs';
+import type {AddressInfo} from 'node:net';
+import path from 'node:path';
+import type {JWTVerifyGetKey} from 'jose';
+import pino from 'pino';
+import {createApp} from './app';
+import {createIdTokenVerifier} from './auth/idToken';
+import {DATABASE_FILE_NAME, openDatabase} from './database/database';
+import type {AppDependencies} from './dependencies';
+import {getRateLimits} from './http/rateLimits';
+import {createSmtpMailer} from './mail/mailer';
+import type {Settings} from './settings';
+
+export interface RunningServer {
+  url: string;
+  /** Stops accepting connections, waits for the requests in progress and closes the database. */
+  stop(): Promise<void>;
+}
+
+/** `idTokenKeys` resolves the public keys that ID tokens are verified against. */
+export const createDependencies = (
+  settings: Settings,
+  idTokenKeys: JWTVerifyGetKey,
+): AppDependencies => {
+  mkdirSync(settings.DATA_DIR, {recursive: true, mode: 0o700});
+  return {
+    database: openDatabase(path.resolve(settings.DATA_DIR, DATABASE_FILE_NAME)),
+    verifyIdToken: createIdTokenVerifier(
+      idTokenKeys,
+      settings.GOOGLE_CLIENT_IDS,
+    ),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    getCurrentTime: () => new Date(),
+    logger: pino({level: settings.LOG_LEVEL}),
+    mediaDirectory: path.resolve(settings.DATA_DIR, 'media'),
+    rateLimits: getRateLimits(settings.RATE_LIMIT_PER_MINUTE),
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+  };
+};
+
+export const startServer = async (
+  {HOST, PORT}: Pick<Settings, 'HOST' | 'PORT'>,
+  dependencies: AppDependencies,
+  app = createApp(dependencies),
+): Promise<RunningServer> => {
+  const httpServer = app.listen(PORT, HOST);
+  await once(httpServer, 'listening');
+  const {port} = httpServer.address() as AddressInfo;
+  return {
+    url: `http://${HOST}:${port}`,
+    stop: async () => {
+      await once(httpServer.close(), 'close');
+      await dependencies.database.close();
+    },
+  };
+};
