@@ -63,3 +63,6 @@ export const getMonthPeriod = (date: IsoDate, monthCount = 1): Period => ({
 
 export const isWholeMonths = ({from, to}: Period): boolean =>
   from === getMonthPeriod(from).from && to === getMonthPeriod(to).to;
+
+export const isSamePeriod = (a: Period, b: Period): boolean =>
+  a.from === b.from && a.to === b.to;

@@ -3,6 +3,9 @@ import {isTimeZone} from '../dates';
 import {createOptionalTextSchema, createTextSchema, idSchema} from './common';
 import {failWith} from './validation';
 
+export const DEFAULT_CURRENCY = 'BRL';
+export const DEFAULT_TIME_ZONE = 'America/Sao_Paulo';
+
 export const ROLES = ['owner', 'staff'] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -13,11 +16,11 @@ export const organizationSchema = z.object({
   currency: z
     .string()
     .regex(/^[A-Z]{3}$/)
-    .default('BRL'),
+    .default(DEFAULT_CURRENCY),
   timeZone: z
     .string()
     .refine(isTimeZone, failWith('invalid'))
-    .default('America/Sao_Paulo'),
+    .default(DEFAULT_TIME_ZONE),
 });
 
 export type OrganizationRequest = z.input<typeof organizationSchema>;

@@ -22,10 +22,14 @@ export interface RunningServer {
 export const createDependencies = (
   settings: Settings,
   idTokenKeys: JWTVerifyGetKey,
+  workerExecArgv?: string[],
 ): AppDependencies => {
   mkdirSync(settings.DATA_DIR, {recursive: true, mode: 0o700});
   return {
-    database: openDatabase(path.resolve(settings.DATA_DIR, DATABASE_FILE_NAME)),
+    database: openDatabase(
+      path.resolve(settings.DATA_DIR, DATABASE_FILE_NAME),
+      workerExecArgv,
+    ),
     verifyIdToken: createIdTokenVerifier(
       idTokenKeys,
       settings.GOOGLE_CLIENT_IDS,

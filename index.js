@@ -1,0 +1,11 @@
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {createNativeServices} from './src/native';
+
+const services = createNativeServices();
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,85 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useCallback, useEffect, useState, type ReactNode} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createRequiredContext} from '../../shared/utils/createRequiredContext';
+import {layout} from '../../styles/layout';
+import {colors, radii, shadows, spacing} from '../../styles/theme';
+import {AppText} from '../AppText';
+
+const TOAST_KINDS = {
+  success: {Icon: CircleCheck, backgroundColor: colors.text, durationMs: 2500},
+  error: {Icon: CircleAlert, backgroundColor: colors.danger, durationMs: 6000},
+};
+
+/** Keeps a toast above the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 148;
+
+type ToastKind = keyof typeof TOAST_KINDS;
+
+export const [ToastContext, useToast] =
+  createRequiredContext<(message: string, kind?: ToastKind) => void>(
+    'ToastContext',
+  );
+
+export const ToastProvider = ({children}: {children: ReactNode}) => {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<
+    {message: string} & (typeof TOAST_KINDS)[ToastKind]
+  >();
+
+  const showToast = useCallback(
+    (message: string, kind: ToastKind = 'success') => {
+      AccessibilityInfo.announceForAccessibility(message);
+      setToast({message, ...TOAST_KINDS[kind]});
+    },
+    [],
+  );
+
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(() => setToast(undefined), toast.durationMs);
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <View
+          role="status"
+          style={[
+            layout.row,
+            styles.toast,
+            {
+              bottom: insets.bottom + BOTTOM_OFFSET,
+              backgroundColor: toast.backgroundColor,
+            },
+          ]}>
+          <toast.Icon size={18} color={colors.onAction} />
+          <AppText
+            variant="label"
+            color={colors.onAction}
+            style={layout.shrink}>
+            {toast.message}
+          </AppText>
+        </View>
+      )}
+    </ToastContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    boxShadow: shadows.raised,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../shared/hooks/useFormat';
+import {Notice} from '../Notice';
+import {ErrorState} from './ErrorState';
+import {Skeleton} from './Skeleton';
+
+/** The part of an RTK Query result that screens render. */
+export interface QueryResult<Data> {
+  /** Unlike `data`, this never holds the result for a previous argument. */
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+}
+
+/** Renders a query's loading or error state, or the age of data that could not be refreshed. */
+export const QueryStatus = ({query}: {query: QueryResult<unknown>}) => {
+  const {t} = useTranslation();
+  const {formatDateTime} = useFormat();
+  const {currentData, error, isFetching, fulfilledTimeStamp} = query;
+  const retryQuery = () => query.refetch();
+
+  if (currentData === undefined) {
+    return error && !isFetching ? (
+      <ErrorState error={error} onRetry={retryQuery} />
+    ) : (
+      <Skeleton />
+    );
+  }
+  if (error && fulfilledTimeStamp) {
+    const time = formatDateTime(new Date(fulfilledTimeStamp).toISOString());
+    return (
+      <Notice
+        tone="warning"
+        message={t('common.lastUpdated', {time})}
+        action={{label: t('common.retry'), onPress: retryQuery}}
+      />
+    );
+  }
+  return null;
+};

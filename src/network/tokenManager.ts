@@ -1,0 +1,85 @@
+import axios from 'axios';
+import type {Tokens} from '../../domain/api/auth';
+import type {Services} from '../shared/services';
+import {hasErrorCode, toApiError} from './apiError';
+
+const REFRESH_TIMEOUT_MS = 20_000;
+
+export interface TokenManager {
+  saveTokens(tokens: Tokens): Promise<void>;
+  clearTokens(): Promise<void>;
+  /** Calls `send` with the session token. After a 401 it refreshes the tokens and calls it once more. */
+  sendWithToken<Result>(
+    send: (sessionToken: string | undefined) => Promise<Result>,
+  ): Promise<Result>;
+}
+
+export const createTokenManager = (
+  {apiUrl, tokenStore}: Pick<Services, 'apiUrl' | 'tokenStore'>,
+  onSessionExpired: () => void,
+): TokenManager => {
+  let cachedTokens: Tokens | null = null;
+  /** Shared by concurrent requests, because a refresh token works only once. */
+  let pendingRefresh: Promise<Tokens> | null = null;
+
+  const getTokens = async () => {
+    cachedTokens ??= await tokenStore.readTokens();
+    return cachedTokens;
+  };
+
+  const saveTokens = async ({sessionToken, refreshToken}: Tokens) => {
+    cachedTokens = {sessionToken, refreshToken};
+    await tokenStore.writeTokens(cachedTokens);
+  };
+
+  const clearTokens = async () => {
+    await tokenStore.clearTokens();
+    cachedTokens = null;
+  };
+
+  const refreshTokens = async (refreshToken: string): Promise<Tokens> => {
+    try {
+      const {data} = await axios.post<Tokens>(
+        '/auth/refresh',
+        {refreshToken},
+        {baseURL: apiUrl, timeout: REFRESH_TIMEOUT_MS},
+      );
+      await saveTokens(data);
+      return data;
+    } catch (error) {
+      const apiError = toApiError(error);
+      // A network or server failure leaves the session intact.
+      if (apiError.code === 'unauthenticated') {
+        await clearTokens();
+        onSessionExpired();
+      }
+      throw apiError;
+    } finally {
+      pendingRefresh = null;
+    }
+  };
+
+  const sendWithToken: TokenManager['sendWithToken'] = async send => {
+    const sentTokens = await getTokens();
+    try {
+      return await send(sentTokens?.sessionToken);
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthenticated')) {
+        throw error;
+      }
+      if (!cachedTokens) {
+        onSessionExpired();
+        throw error;
+      }
+      const wasAlreadyRefreshed =
+        cachedTokens.sessionToken !== sentTokens?.sessionToken;
+      if (wasAlreadyRefreshed) {
+        return send(cachedTokens.sessionToken);
+      }
+      pendingRefresh ??= refreshTokens(cachedTokens.refreshToken);
+      return send((await pendingRefresh).sessionToken);
+    }
+  };
+
+  return {saveTokens, clearTokens, sendWithToken};
+};

@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import type {DefaultValues, FieldValues} from 'react-hook-form';
+import type {z} from 'zod';
+import type {Guide} from '../../../../domain/api/guides';
+import {useToast} from '../../../components/overlay/ToastProvider';
+import {useLazyGetGuideQuery} from '../../../network/guidesApi';
+import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
+
+export interface GuideSheetProps {
+  guide: Guide;
+  onClose: () => void;
+}
+
+interface GuideActionOptions<Values extends FieldValues> {
+  schema: z.ZodType<unknown, Values>;
+  defaultValues: DefaultValues<NoInfer<Values>>;
+  /** Sends the request. It resolves to undefined when the user cancels, which keeps the sheet open. */
+  save: (
+    values: NoInfer<Values> & {guideId: string; version: number},
+  ) => Promise<Guide | undefined>;
+  successMessage: string;
+}
+
+/** The form of a sheet that writes to a guide. After a version conflict it can reload the guide and keep the input. */
+export const useGuideActionForm = <Values extends FieldValues>(
+  {guide: initialGuide, onClose}: GuideSheetProps,
+  {schema, defaultValues, save, successMessage}: GuideActionOptions<Values>,
+) => {
+  const showToast = useToast();
+  const [fetchGuide] = useLazyGetGuideQuery();
+  const [guide, setGuide] = useState(initialGuide);
+  const {control, createSubmitHandler, clearErrors} = useSchemaForm(
+    schema,
+    defaultValues,
+  );
+
+  const onSubmit = createSubmitHandler(async values => {
+    if (await save({...values, guideId: guide.id, version: guide.version})) {
+      showToast(successMessage);
+      onClose();
+    }
+  });
+
+  const onReload = async () => {
+    setGuide(await fetchGuide(guide.id).unwrap());
+    clearErrors();
+  };
+
+  return {guide, control, sheetProps: {control, onSubmit, onReload, onClose}};
+};

@@ -1,0 +1,30 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../../components/layout/Screen';
+import {ScrollContent} from '../../../components/layout/ScrollContent';
+import {QueryStatus} from '../../../components/states/QueryStatus';
+import {useGetGuideQuery} from '../../../network/guidesApi';
+import type {ScreenProps} from '../../../routes/stack';
+import {selectCompanyId} from '../../../shared/redux/filtersSlice';
+import {useAppSelector} from '../../../shared/redux/hooks';
+import {GuideForm} from './GuideForm';
+
+export const GuideEditScreen = ({route}: ScreenProps<'GuideEdit'>) => {
+  const {guideId, prefill} = route.params;
+  const {t} = useTranslation();
+  const companyId = useAppSelector(selectCompanyId);
+  const query = useGetGuideQuery(guideId ?? skipToken);
+
+  if (guideId && !query.currentData) {
+    return (
+      <Screen title={t('guideEdit.editTitle')}>
+        <ScrollContent>
+          <QueryStatus query={query} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <GuideForm guide={query.currentData} prefill={{companyId, ...prefill}} />
+  );
+};

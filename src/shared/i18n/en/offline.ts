@@ -1,0 +1,5 @@
+export const offline = {
+  offline: {
+    banner: 'Offline',
+  },
+};

@@ -1,0 +1,67 @@
+import type {check as english} from '../en/check';
+
+export const check: typeof english = {
+  check: {
+    start: 'Conferir demonstrativo',
+    statement: 'Demonstrativo',
+    emptyTitle: 'Nenhum demonstrativo ainda',
+    emptyMessage:
+      'Importe o demonstrativo de um convênio e o Guiara confere cada linha com as suas guias.',
+    step: 'Passo {{step}} de 3',
+    whoPaid: 'Quem enviou o demonstrativo?',
+    fileHint: 'Um arquivo CSV de até 5 MB e 10.000 linhas.',
+    chooseFile: 'Escolher arquivo CSV',
+    encodings: {
+      'utf-8': 'Ler como UTF-8',
+      'windows-1252': 'Ler como Windows-1252',
+      'utf-16': 'Ler como UTF-16',
+    },
+    mapTitle: 'Indique as colunas',
+    columns: 'Colunas',
+    columnsHint: 'Ficam salvas para o próximo demonstrativo de {{name}}.',
+    notInFile: 'Não consta',
+    preview: 'Primeiras 5 linhas, como lidas',
+    roles: {
+      guideNumber: 'Número da guia',
+      paidAmount: 'Valor pago',
+      rejectedAmount: 'Valor glosado',
+      reasonText: 'Motivo',
+      reasonCode: 'Código da glosa',
+      procedureCode: 'Procedimento',
+      patientName: 'Paciente',
+    },
+    run: 'Conferir',
+    reviewTitle: 'Revise e aplique',
+    statementPays: 'Este demonstrativo paga',
+    paidOn: 'Data do pagamento',
+    paidOnDate: 'Pago em {{date}}',
+    lineAmounts: 'Paga {{paid}}, glosa {{rejected}}',
+    noLinesTitle: 'Nenhuma linha assim',
+    noLinesMessage: 'Toque de novo no resultado para ver todas as linhas.',
+    apply: 'Aplicar',
+    applyTitle: 'Aplicar este demonstrativo?',
+    applyMessage:
+      'Os pagamentos e as glosas serão lançados nas guias. Linhas retidas não lançam nada.',
+    applied: 'Demonstrativo aplicado',
+    statuses: {
+      preview: 'Não aplicado',
+      applied: 'Aplicado',
+      discarded: 'Descartado',
+    },
+    results: {
+      matched: 'Confere',
+      differs: 'Valor diverge',
+      rejected: 'Glosada',
+      notFound: 'Não encontrada',
+    },
+    holds: {
+      notFound: 'Retida: nenhuma guia tem este número',
+      draft: 'Retida: a guia é um rascunho',
+      reversal: 'Retida: o convênio estorna um valor',
+      duplicate: 'Retida: este valor já foi lançado',
+      overCap: 'Retida: glosa mais do que está em aberto',
+      overpaid: 'Retida: paga mais do que está em aberto',
+      unclear: 'Retida: não está claro se foi paga ou glosada',
+    },
+  },
+};

@@ -1,0 +1,14 @@
+import type {errors as english} from '../../en/errors';
+import {generalErrors} from './general';
+import {guideErrors} from './guides';
+import {organizationErrors} from './organizations';
+import {statementErrors} from './statements';
+
+export const errors: typeof english = {
+  errors: {
+    ...generalErrors,
+    ...guideErrors,
+    ...organizationErrors,
+    ...statementErrors,
+  },
+};

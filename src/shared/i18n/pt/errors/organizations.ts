@@ -1,0 +1,3 @@
+export const organizationErrors = {
+  not_member: 'Você não é membro desta organização.',
+};

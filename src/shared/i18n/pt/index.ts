@@ -1,0 +1,27 @@
+import {auth} from './auth';
+import {check} from './check';
+import {common} from './common';
+import {errors} from './errors';
+import {guideDetail} from './guideDetail';
+import {guideEdit} from './guideEdit';
+import {guides} from './guides';
+import {offline} from './offline';
+import {organizations} from './organizations';
+import {reasons} from './reasons';
+import {registry} from './registry';
+import {reports} from './reports';
+
+export const pt = {
+  ...auth,
+  ...check,
+  ...common,
+  ...errors,
+  ...guideDetail,
+  ...guideEdit,
+  ...guides,
+  ...offline,
+  ...organizations,
+  ...reasons,
+  ...registry,
+  ...reports,
+};

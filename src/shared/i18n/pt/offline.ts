@@ -1,0 +1,7 @@
+import type {offline as english} from '../en/offline';
+
+export const offline: typeof english = {
+  offline: {
+    banner: 'Sem conexão',
+  },
+};

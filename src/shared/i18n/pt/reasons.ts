@@ -1,0 +1,10 @@
+import type {reasons as english} from '../en/reasons';
+
+export const reasons: typeof english = {
+  reasons: {
+    rounding: 'Arredondamento',
+    shortPayment: 'Pagamento a menor',
+    code: 'Código {{code}}',
+    none: 'Motivo não informado',
+  },
+};

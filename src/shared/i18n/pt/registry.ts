@@ -1,0 +1,65 @@
+import type {registry as english} from '../en/registry';
+
+export const registry: typeof english = {
+  registry: {
+    doctors: {
+      title: 'Médicos',
+      one: 'Médico',
+      all: 'Todos os médicos',
+      summary: 'Quem faz os atendimentos',
+      add: 'Adicionar médico',
+      edit: 'Editar médico',
+      saved: 'Médico salvo',
+      deleted: 'Médico excluído',
+      deleteTitle: 'Excluir este médico?',
+      emptyTitle: 'Nenhum médico ainda',
+      emptyMessage:
+        'Toda guia indica o médico que fez o atendimento. Adicione o primeiro.',
+    },
+    companies: {
+      title: 'Empresas',
+      one: 'Empresa',
+      all: 'Todas as empresas',
+      summary: 'Quem fatura e recebe',
+      add: 'Adicionar empresa',
+      edit: 'Editar empresa',
+      saved: 'Empresa salva',
+      deleted: 'Empresa excluída',
+      deleteTitle: 'Excluir esta empresa?',
+      emptyTitle: 'Nenhuma empresa ainda',
+      emptyMessage:
+        'Se você fatura por mais de uma empresa, adicione-as para filtrar listas e relatórios.',
+    },
+    agreements: {
+      title: 'Convênios',
+      one: 'Convênio',
+      all: 'Todos os convênios',
+      summary: 'Operadoras e seus prazos',
+      add: 'Adicionar convênio',
+      edit: 'Editar convênio',
+      saved: 'Convênio salvo',
+      deleted: 'Convênio excluído',
+      deleteTitle: 'Excluir este convênio?',
+      emptyTitle: 'Nenhum convênio ainda',
+      emptyMessage:
+        'Adicione cada operadora que você atende, com o prazo de pagamento.',
+    },
+    name: 'Nome',
+    registryNumber: 'Número no conselho',
+    registryNumberHint: 'Por exemplo, CRM-SP 123456.',
+    specialty: 'Especialidade (opcional)',
+    doctorCompanyHint: 'Uma guia sem empresa fica com esta.',
+    payerName: 'Nome da operadora',
+    payerCode: 'Código (opcional)',
+    payerCodeHint: 'O registro ANS impresso nas guias.',
+    paymentTerm: 'Pagamento em (dias)',
+    disputeTerm: 'Recurso em até (dias)',
+    paysWithin_one: 'Paga em até {{count, number}} dia',
+    paysWithin_other: 'Paga em até {{count, number}} dias',
+    active: 'Cadastro ativo',
+    inactive: 'Inativo',
+    activeHint: 'Só cadastros ativos aparecem em novas guias.',
+    inUseHint:
+      'Está em uso e não pode ser excluído. Desative para tirá-lo das novas guias.',
+  },
+};

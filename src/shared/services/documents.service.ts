@@ -1,0 +1,11 @@
+export interface PickedDocument {
+  name: string;
+  /** Null when the document provider does not report a size. */
+  byteCount: number | null;
+  readBase64(): Promise<string>;
+}
+
+export interface DocumentService {
+  /** Resolves to null when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+}

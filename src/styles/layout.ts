@@ -1,0 +1,25 @@
+import {StyleSheet} from 'react-native';
+import {colors, sizes, spacing} from './theme';
+
+export const layout = StyleSheet.create({
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  spacedRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  stack: {gap: spacing.md},
+  tightStack: {gap: spacing.xs},
+  column: {width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center'},
+  centered: {alignItems: 'center', justifyContent: 'center'},
+  topDivider: {borderTopWidth: 1, borderTopColor: colors.divider},
+});
