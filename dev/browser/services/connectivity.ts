@@ -1,0 +1,14 @@
+import type {ConnectivityService} from '../../../src/shared/services/connectivity.service';
+
+export const connectivityService: ConnectivityService = {
+  subscribe: listener => {
+    const controller = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState, {signal: controller.signal});
+    window.addEventListener('offline', reportState, {
+      signal: controller.signal,
+    });
+    reportState();
+    return () => controller.abort();
+  },
+};
