@@ -23,6 +23,7 @@ module.exports = {
   rules: {
     'no-console': 'error',
     'react/react-in-jsx-scope': 'off',
+    'react/no-unstable-nested-components': ['warn', {allowAsProps: true}],
   },
   overrides: [
     {
@@ -64,6 +65,8 @@ module.exports = {
         ],
       },
     },
+    // Playwright requires a destructured first argument, even an empty one.
+    {files: ['test/browser/**'], rules: {'no-empty-pattern': 'off'}},
     {files: ['dev/**', 'bench/**'], rules: {'no-console': 'off'}},
   ],
 };

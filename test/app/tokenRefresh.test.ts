@@ -1,0 +1,58 @@
+import {AppError} from '../../domain/errors';
+import {createHttpClient} from '../../src/network/httpClient';
+import {createTokenManager} from '../../src/network/tokenManager';
+import {installFakeApi} from '../support/fakeApi';
+import {createFakeServices} from '../support/fakeServices';
+
+const createExpiredClient = async handlers => {
+  const requests = installFakeApi({
+    'GET /guides': ({headers}) => {
+      if (headers.Authorization !== 'Bearer renewed') {
+        throw new AppError('unauthenticated');
+      }
+      return 'guides';
+    },
+    ...handlers,
+  });
+  const onSessionExpired = jest.fn();
+  const tokenManager = createTokenManager(
+    createFakeServices(),
+    onSessionExpired,
+  );
+  await tokenManager.saveTokens({
+    sessionToken: 'expired',
+    refreshToken: 'first',
+  });
+  const client = createHttpClient({
+    apiUrl: '',
+    tokenManager,
+    getOrganizationId: () => 'org-1',
+    onMembershipEnded: jest.fn(),
+  });
+  return {
+    requests,
+    onSessionExpired,
+    fetchGuides: () => client.sendRequest({url: '/guides'}),
+  };
+};
+
+test('parallel requests share one refresh', async () => {
+  const {fetchGuides, requests} = await createExpiredClient({
+    'POST /auth/refresh': () => ({
+      sessionToken: 'renewed',
+      refreshToken: 'second',
+    }),
+  });
+  expect(
+    await Promise.all([fetchGuides(), fetchGuides(), fetchGuides()]),
+  ).toEqual(['guides', 'guides', 'guides']);
+  expect(
+    requests.filter(({route}) => route === 'POST /auth/refresh'),
+  ).toHaveLength(1);
+});
+
+test('a network failure during the refresh keeps the session', async () => {
+  const {fetchGuides, onSessionExpired} = await createExpiredClient({});
+  await expect(fetchGuides()).rejects.toMatchObject({code: 'network'});
+  expect(onSessionExpired).not.toHaveBeenCalled();
+});

@@ -1,0 +1,55 @@
+import axios, {AxiosError} from 'axios';
+import {AppError} from '../../domain/errors';
+
+/**
+ * Replaces the network with in-memory `handlers`, keyed like "GET /guides". A handler receives
+ * `{body, params, headers}` and returns the response body, or throws an AppError to refuse.
+ * A request without a handler fails as a network error. Returns the log of requests.
+ */
+export const installFakeApi = handlers => {
+  const requests = [];
+  axios.defaults.adapter = async config => {
+    const route = `${config.method.toUpperCase()} ${config.url}`;
+    const request = {
+      route,
+      body: config.data && JSON.parse(config.data),
+      params: config.params,
+      headers: config.headers,
+    };
+    requests.push(request);
+    if (!handlers[route]) {
+      throw new AxiosError(
+        `No handler for ${route}`,
+        AxiosError.ERR_NETWORK,
+        config,
+      );
+    }
+    try {
+      return {
+        status: 200,
+        data: await handlers[route](request),
+        headers: {},
+        config,
+      };
+    } catch (error) {
+      const response =
+        error instanceof AppError
+          ? {status: error.status, data: {error: error.body}}
+          : undefined;
+      throw new AxiosError(
+        error.message,
+        undefined,
+        config,
+        undefined,
+        response,
+      );
+    }
+  };
+  return requests;
+};
+
+export const buildPage = (items = []) => ({
+  items,
+  nextCursor: null,
+  total: {count: items.length, amount: '0.00'},
+});
