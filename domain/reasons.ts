@@ -14,3 +14,6 @@ export const SHORT_PAYMENT_REASON = 'Short payment';
 /** Returns the grouping key of a reason: its code, or else its normalized text. */
 export const getReasonKey = ({reasonCode, reasonText}: Reason): string =>
   reasonCode ? `code:${reasonCode}` : `text:${normalizeText(reasonText)}`;
+
+export const getReasonCode = (reasonKey: string): string | null =>
+  /^code:(.*)$/s.exec(reasonKey)?.[1] ?? null;

@@ -1,13 +1,19 @@
 import {z} from 'zod';
 import type {Money} from '../money';
+import type {Reason} from '../reasons';
 import {dateSchema, idSchema} from './common';
 import {failWith} from './validation';
 
-export const FIGURES = ['billed', 'received', 'open', 'rejected'] as const;
+export const FIGURES = ['received', 'open', 'billed', 'rejected'] as const;
 export type Figure = (typeof FIGURES)[number];
 
 export const reportQuerySchema = z
-  .object({from: dateSchema, to: dateSchema, companyId: idSchema.optional()})
+  .object({
+    from: dateSchema,
+    to: dateSchema,
+    companyId: idSchema.optional(),
+    agreementId: idSchema.optional(),
+  })
   .refine(({from, to}) => from <= to, {
     ...failWith('invalid_period'),
     path: ['to'],
@@ -15,7 +21,10 @@ export const reportQuerySchema = z
 
 export type ReportQuery = z.output<typeof reportQuerySchema>;
 
-export interface Figures extends Record<Figure, Money> {
+export interface Figures {
+  billed: Money;
+  received: Money;
+  rejected: Money;
   rejectionRate: number | null;
 }
 
@@ -24,12 +33,24 @@ export interface AgreementFigures extends Figures {
   payerName: string;
 }
 
+export interface DoctorFigures extends Figures {
+  doctorId: string;
+  doctorName: string;
+}
+
+export interface ProcedureFigures extends Figures {
+  procedureCode: string;
+  description: string;
+}
+
 export interface Report<Row> {
   rows: Row[];
   totals: Figures;
 }
 
-export interface Dashboard extends Figures {
-  hasGuides: boolean;
-  byAgreement: AgreementFigures[];
+export interface ReasonTotal extends Reason {
+  /** Filters `GET /rejections` to this reason. */
+  reasonKey: string;
+  count: number;
+  amount: Money;
 }

@@ -124,11 +124,6 @@ CREATE TABLE guides (
 ) STRICT;
 CREATE INDEX guidesByPayerNumber ON guides (agreementId, payerNumberKey)
   WHERE payerNumberKey IS NOT NULL;
-CREATE INDEX guidesByServiceDate ON guides (orgId, serviceDate);
-CREATE INDEX guidesByAgreement ON guides (agreementId, serviceDate);
-CREATE INDEX guidesByDoctor ON guides (doctorId, serviceDate);
-CREATE INDEX guidesByCompany ON guides (companyId, serviceDate);
-CREATE INDEX guidesBySubmission ON guides (orgId, submittedOn);
 CREATE INDEX guidesByAttachment ON guides (attachmentId) WHERE attachmentId IS NOT NULL;
 
 CREATE TABLE guideItems (
@@ -143,7 +138,18 @@ CREATE TABLE guideItems (
   total INTEGER NOT NULL GENERATED ALWAYS AS (quantity * unitPrice),
   rejectedTotal INTEGER NOT NULL DEFAULT 0 CHECK (rejectedTotal BETWEEN 0 AND total)
 ) STRICT;
-CREATE INDEX guideItemsByGuide ON guideItems (guideId, position);
+CREATE INDEX guideItemsByGuide ON guideItems (guideId, procedureCode);
+
+-- The description and price that each procedure last had under each agreement.
+CREATE TABLE procedurePrices (
+  orgId INTEGER NOT NULL REFERENCES organizations ON DELETE CASCADE,
+  procedureCode TEXT NOT NULL,
+  agreementId INTEGER NOT NULL REFERENCES agreements ON DELETE CASCADE,
+  description TEXT NOT NULL,
+  unitPrice INTEGER NOT NULL,
+  usedAt TEXT NOT NULL,
+  PRIMARY KEY (orgId, procedureCode, agreementId)
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE guideEvents (
   id INTEGER PRIMARY KEY,
@@ -174,9 +180,16 @@ CREATE TABLE payments (
   uuid TEXT NOT NULL,
   orgId INTEGER NOT NULL REFERENCES organizations ON DELETE CASCADE,
   guideId INTEGER NOT NULL REFERENCES guides ON DELETE CASCADE,
+  -- Copied from the guide, so that lists and totals need no join.
+  agreementId INTEGER NOT NULL,
+  doctorId INTEGER NOT NULL,
+  companyId INTEGER,
+  submittedOn TEXT NOT NULL,
   sequence INTEGER NOT NULL,
   amount INTEGER NOT NULL CHECK (amount > 0),
   paidOn TEXT NOT NULL,
+  -- The date of the guide's preceding payment, if any. Written only by saveLedger.
+  previousPaidOn TEXT,
   reference TEXT,
   markedAsRecovery INTEGER NOT NULL CHECK (markedAsRecovery IN (0, 1)),
   -- JSON array of {procedureCode, amount}, one for each statement line.
@@ -188,7 +201,6 @@ CREATE TABLE payments (
   UNIQUE (orgId, uuid)
 ) STRICT;
 CREATE INDEX paymentsByGuide ON payments (guideId);
-CREATE INDEX paymentsByDate ON payments (orgId, paidOn) WHERE voidedAt IS NULL;
 CREATE INDEX paymentsByBatch ON payments (importBatchId) WHERE importBatchId IS NOT NULL;
 
 CREATE TABLE paymentShares (
@@ -204,6 +216,11 @@ CREATE TABLE rejections (
   uuid TEXT NOT NULL,
   orgId INTEGER NOT NULL REFERENCES organizations ON DELETE CASCADE,
   guideId INTEGER NOT NULL REFERENCES guides ON DELETE CASCADE,
+  -- Copied from the guide, so that lists and totals need no join.
+  agreementId INTEGER NOT NULL,
+  doctorId INTEGER NOT NULL,
+  companyId INTEGER,
+  submittedOn TEXT NOT NULL,
   sequence INTEGER NOT NULL,
   itemId INTEGER REFERENCES guideItems ON DELETE SET NULL,
   procedureCode TEXT,
@@ -212,6 +229,7 @@ CREATE TABLE rejections (
   reasonText TEXT NOT NULL,
   reasonKey TEXT NOT NULL,
   rejectedOn TEXT NOT NULL,
+  disputeDeadline TEXT NOT NULL,
   acceptedAt TEXT,
   -- Written only by saveLedger.
   state TEXT NOT NULL DEFAULT 'pending',
@@ -242,3 +260,20 @@ CREATE TABLE disputes (
 ) STRICT;
 CREATE INDEX disputesByGuide ON disputes (guideId);
 CREATE INDEX disputesByRejection ON disputes (rejectionId);
+
+CREATE TRIGGER copyGuideReferences AFTER UPDATE OF agreementId, doctorId, companyId ON guides
+BEGIN
+  UPDATE payments
+  SET agreementId = new.agreementId, doctorId = new.doctorId, companyId = new.companyId
+  WHERE guideId = new.id;
+  UPDATE rejections
+  SET agreementId = new.agreementId, doctorId = new.doctorId, companyId = new.companyId
+  WHERE guideId = new.id;
+END;
+
+CREATE TRIGGER moveDisputeDeadlines AFTER UPDATE OF disputeTermDays ON agreements
+WHEN new.disputeTermDays <> old.disputeTermDays
+BEGIN
+  UPDATE rejections SET disputeDeadline = date(rejectedOn, new.disputeTermDays || ' days')
+  WHERE orgId = new.orgId AND agreementId = new.id;
+END;

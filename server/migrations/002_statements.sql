@@ -47,3 +47,4 @@ CREATE TABLE importLines (
 ) STRICT;
 CREATE INDEX importLinesByBatch ON importLines (batchId);
 CREATE INDEX importLinesByGuide ON importLines (matchGuideId) WHERE matchGuideId IS NOT NULL;
+CREATE INDEX heldImportLines ON importLines (batchId) WHERE hold IS NOT NULL;

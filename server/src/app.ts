@@ -9,7 +9,10 @@ import {handleError} from './http/errorHandler';
 import {limitByUser} from './http/rateLimits';
 import {logRequests} from './http/requestLog';
 import {createLedgerRouter} from './ledger/routes';
-import {createAccountRouter} from './organizations/routes';
+import {
+  createAccountRouter,
+  createOrganizationRouter,
+} from './organizations/routes';
 import {createRegistryRouter} from './registry/routes';
 import {createReportRouter} from './reports/routes';
 import {createStatementRouter, parseStatementBody} from './statements/routes';
@@ -46,6 +49,7 @@ export const createApp = (dependencies: AppDependencies): Express => {
 
   // Routes that also need membership of the organization in X-Organization-Id.
   app.use(requireMembership(dependencies));
+  app.use(createOrganizationRouter(dependencies));
   app.use(createRegistryRouter(dependencies));
   app.use(createGuideRouter(dependencies));
   app.use(createLedgerRouter(dependencies));

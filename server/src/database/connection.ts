@@ -11,6 +11,7 @@ export class Connection {
     // NORMAL, the library's default under WAL, can lose a commit on power loss.
     this.sqlite.pragma('synchronous = FULL');
     this.sqlite.pragma('foreign_keys = ON');
+    this.sqlite.pragma('temp_store = MEMORY');
   }
 
   findRow<Row>(sql: string, params: object = {}): Row | undefined {

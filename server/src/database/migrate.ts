@@ -2,7 +2,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import type {Connection} from './connection';
 
-const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
+export const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 
 /** Applies each pending `NNN_name.sql` in its own transaction. `user_version` holds the last NNN. */
 export const migrateDatabase = (

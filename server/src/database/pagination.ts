@@ -3,11 +3,11 @@ import type {Page} from '../../../domain/api/common';
 import {createFieldError} from '../../../domain/errors';
 
 const cursorSchema = z.object({
-  sortKey: z.union([z.string(), z.number()]).optional(),
+  sortKey: z.string().default(''),
   id: z.int(),
 });
 
-/** The keyset position of a page's last row. `sortKey` is absent for lists ordered by id. */
+/** The keyset position of a page's last row. `sortKey` is empty for lists ordered by id. */
 export type Cursor = z.output<typeof cursorSchema>;
 
 export const decodeCursor = (
@@ -26,7 +26,7 @@ export const decodeCursor = (
 };
 
 /** Builds a page from `rows` queried with `LIMIT @limit + 1`; the extra row signals a next page. */
-export const createPage = <Row extends Cursor, Item>(
+export const createPage = <Row extends {id: number; sortKey?: string}, Item>(
   rows: Row[],
   limit: number,
   toItem: (row: Row) => Item,

@@ -13,7 +13,8 @@ export type RecordTable =
   | 'payments'
   | 'rejections'
   | 'disputes'
-  | 'importBatches';
+  | 'importBatches'
+  | 'invites';
 
 /** The tenant filter: every UUID from a request is resolved here, within `scope`'s organization. */
 export const findRecord = <Row = {id: number}>(

@@ -10,8 +10,10 @@ import {calculateTotals, hasPostedMoney} from '../../../domain/ledger/totals';
 import type {Connection} from '../database/connection';
 import {findRecord, getRecord} from '../database/records';
 import {changeGuide, loadLedgerAtVersion} from '../ledger/changeGuide';
+import {addToRollups, updateRollups} from '../rollups/updateRollups';
 import type {Scope} from '../scope';
 import {resolveGuideColumns} from './guideColumns';
+import {saveProcedurePrices} from './procedurePrices';
 import {readGuide} from './readGuide';
 import {replaceItems} from './replaceItems';
 import {calculateDueDate} from './submitGuide';
@@ -42,8 +44,10 @@ export const createGuide = (
       source: input.source ?? (input.attachmentId ? 'photo' : 'manual'),
     },
   );
+  addToRollups(db, [guideId]);
   return changeGuide(db, scope, guideId, UNSAVED_VERSION, ledger => {
     replaceItems(db, ledger, input.items);
+    saveProcedurePrices(db, guideId, scope.now);
     ledger.pendingEvents.push({type: 'created'});
   });
 };
@@ -74,6 +78,7 @@ export const updateGuide = (
       {...columns, guideId},
     );
     replaceItems(db, ledger, input.items);
+    saveProcedurePrices(db, guideId, scope.now);
     if (changesAgreement && ledger.submittedOn !== null) {
       ledger.dueDate = calculateDueDate(db, guideId, ledger.submittedOn);
     }
@@ -89,5 +94,7 @@ export const deleteGuide = (
 ): void => {
   const guideId = getRecord(db, scope, 'guides', guideUuid).id;
   assertDraft(loadLedgerAtVersion(db, guideId, expectedVersion));
-  db.runStatement('DELETE FROM guides WHERE id = @guideId', {guideId});
+  updateRollups(db, [guideId], () => {
+    db.runStatement('DELETE FROM guides WHERE id = @guideId', {guideId});
+  });
 };

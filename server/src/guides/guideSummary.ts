@@ -1,6 +1,7 @@
 import type {GuideSummary} from '../../../domain/api/guides';
 import {isOverdue} from '../../../domain/ledger/status';
 import {toMoney, type Cents} from '../../../domain/money';
+import type {Connection} from '../database/connection';
 import type {Scope} from '../scope';
 
 type TotalColumn =
@@ -11,42 +12,44 @@ type TotalColumn =
   | 'openTotal'
   | 'wonUnpaidTotal';
 
-export type GuideSummaryRow = Omit<
+type GuideSummaryRow = Omit<
   GuideSummary,
-  TotalColumn | 'id' | 'orgId' | 'netLoss' | 'overdue'
+  TotalColumn | 'orgId' | 'netLoss' | 'overdue'
 > &
-  Record<TotalColumn, Cents> & {id: number; uuid: string};
+  Record<TotalColumn, Cents>;
 
-/** The columns of a GuideSummaryRow. They need `guides g` and GUIDE_SUMMARY_JOINS. */
-export const GUIDE_SUMMARY_COLUMNS = `
-  g.id, g.uuid, g.number, g.payerNumber, g.patientName, g.patientCard, g.serviceDate, g.status,
-  g.billedTotal, g.receivedTotal, g.rejectedTotal, g.recoveredTotal, g.openTotal, g.wonUnpaidTotal,
-  g.submittedAt, g.submittedOn, g.dueDate, g.source, g.updatedAt, g.version,
-  agreement.uuid AS agreementId, agreement.payerName AS agreementName,
-  doctor.uuid AS doctorId, doctor.name AS doctorName,
-  company.uuid AS companyId, company.name AS companyName,
-  attachment.uuid AS attachmentId, attachment.mediaKey, creator.subject AS createdBy`;
-
-export const GUIDE_SUMMARY_JOINS = `
+const SELECT_SUMMARY = `
+  SELECT g.uuid AS id, g.number, g.payerNumber, g.patientName, g.patientCard, g.serviceDate, g.status,
+    g.billedTotal, g.receivedTotal, g.rejectedTotal, g.recoveredTotal, g.openTotal, g.wonUnpaidTotal,
+    g.submittedAt, g.submittedOn, g.dueDate, g.source, g.updatedAt, g.version,
+    agreement.uuid AS agreementId, agreement.payerName AS agreementName,
+    doctor.uuid AS doctorId, doctor.name AS doctorName,
+    company.uuid AS companyId, company.name AS companyName,
+    attachment.uuid AS attachmentId, attachment.mediaKey, creator.subject AS createdBy
+  FROM guides g
   JOIN agreements agreement ON agreement.id = g.agreementId
   JOIN doctors doctor ON doctor.id = g.doctorId
   JOIN users creator ON creator.id = g.createdBy
   LEFT JOIN companies company ON company.id = g.companyId
-  LEFT JOIN attachments attachment ON attachment.id = g.attachmentId`;
+  LEFT JOIN attachments attachment ON attachment.id = g.attachmentId
+  WHERE g.id = @guideId`;
 
-export const toGuideSummary = (
+export const readGuideSummary = (
+  db: Connection,
   scope: Scope,
-  {uuid, ...row}: GuideSummaryRow,
-): GuideSummary => ({
-  ...row,
-  id: uuid,
-  orgId: scope.orgUuid,
-  billedTotal: toMoney(row.billedTotal),
-  receivedTotal: toMoney(row.receivedTotal),
-  rejectedTotal: toMoney(row.rejectedTotal),
-  recoveredTotal: toMoney(row.recoveredTotal),
-  openTotal: toMoney(row.openTotal),
-  wonUnpaidTotal: toMoney(row.wonUnpaidTotal),
-  netLoss: toMoney(row.rejectedTotal - row.recoveredTotal),
-  overdue: isOverdue(row, scope.today),
-});
+  guideId: number,
+): GuideSummary => {
+  const row = db.getRow<GuideSummaryRow>(SELECT_SUMMARY, {guideId});
+  return {
+    ...row,
+    orgId: scope.orgUuid,
+    billedTotal: toMoney(row.billedTotal),
+    receivedTotal: toMoney(row.receivedTotal),
+    rejectedTotal: toMoney(row.rejectedTotal),
+    recoveredTotal: toMoney(row.recoveredTotal),
+    openTotal: toMoney(row.openTotal),
+    wonUnpaidTotal: toMoney(row.wonUnpaidTotal),
+    netLoss: toMoney(row.rejectedTotal - row.recoveredTotal),
+    overdue: isOverdue(row, scope.today),
+  };
+};

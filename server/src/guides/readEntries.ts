@@ -71,12 +71,10 @@ export const readRejections = (
     EntryRow<Omit<Rejection, 'claimableAmount' | 'disputes'>>
   >(
     `SELECT r.id, r.uuid, g.uuid AS guideId, i.uuid AS guideItemId, r.procedureCode, r.amount,
-       r.reasonCode, r.reasonText, r.rejectedOn, r.acceptedAt, r.state,
-       date(r.rejectedOn, a.disputeTermDays || ' days') AS disputeDeadline,
+       r.reasonCode, r.reasonText, r.rejectedOn, r.acceptedAt, r.state, r.disputeDeadline,
        b.uuid AS importBatchId, r.createdAt, r.voidedAt, r.voidReason
      FROM rejections r
      JOIN guides g ON g.id = r.guideId
-     JOIN agreements a ON a.id = g.agreementId
      LEFT JOIN guideItems i ON i.id = r.itemId
      LEFT JOIN importBatches b ON b.id = r.importBatchId
      WHERE r.guideId = @guideId ORDER BY r.id`,

@@ -6,12 +6,7 @@ import type {Connection} from '../database/connection';
 import {loadLedger} from '../ledger/loadLedger';
 import type {StoredLedger} from '../ledger/types';
 import type {Scope} from '../scope';
-import {
-  GUIDE_SUMMARY_COLUMNS,
-  GUIDE_SUMMARY_JOINS,
-  toGuideSummary,
-  type GuideSummaryRow,
-} from './guideSummary';
+import {readGuideSummary} from './guideSummary';
 import {readPayments, readRejections} from './readEntries';
 
 type ItemRow = Pick<
@@ -56,15 +51,12 @@ export const readGuide = (
   guideId: number,
 ): Guide => {
   const ledger = loadLedger(db, guideId);
-  const {noteCount, ...summary} = db.getRow<
-    GuideSummaryRow & {noteCount: number}
-  >(
-    `SELECT ${GUIDE_SUMMARY_COLUMNS}, (SELECT count(*) FROM notes WHERE guideId = g.id) AS noteCount
-     FROM guides g ${GUIDE_SUMMARY_JOINS} WHERE g.id = @guideId`,
+  const {noteCount} = db.getRow<{noteCount: number}>(
+    'SELECT count(*) AS noteCount FROM notes WHERE guideId = @guideId',
     {guideId},
   );
   return {
-    ...toGuideSummary(scope, summary),
+    ...readGuideSummary(db, scope, guideId),
     overpaidTotal: toMoney(calculateTotals(ledger).overpaid),
     noteCount,
     items: readItems(db, ledger),

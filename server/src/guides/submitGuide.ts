@@ -30,7 +30,7 @@ export const calculateDueDate = (
   return addDays(submittedOn, paymentTermDays);
 };
 
-/** Marks a draft's ledger as submitted. The caller finishes with saveLedger. */
+/** Marks a draft's ledger as submitted. Call it inside changeLedgers. */
 export const markSubmitted = (
   db: Connection,
   scope: Scope,

@@ -15,7 +15,7 @@ import type {Scope} from '../scope';
 import type {StoredLedger, StoredPayment, StoredRejection} from './types';
 
 // Manual entries and statement lines both post through these functions. Each one writes its row
-// and updates the in-memory ledger; the caller finishes with saveLedger.
+// and updates the in-memory ledger; call them inside changeLedgers.
 
 interface EntryOrigin {
   uuid?: string;
@@ -33,6 +33,10 @@ const getEntryColumns = (
   uuid: origin.uuid ?? createUuid(),
   orgId: scope.orgId,
   guideId: ledger.guideId,
+  agreementId: ledger.agreementId,
+  doctorId: ledger.doctorId,
+  companyId: ledger.companyId,
+  submittedOn: ledger.submittedOn,
   sequence: ledger.payments.length + ledger.rejections.length,
   importBatchId: origin.importBatchId ?? null,
   createdAt: scope.now,
@@ -55,8 +59,10 @@ export const postPayment = (
   };
   const id = db.insertRow(
     `INSERT INTO payments (uuid, orgId, guideId, sequence, importBatchId, createdAt,
+       agreementId, doctorId, companyId, submittedOn,
        amount, paidOn, reference, markedAsRecovery, parts)
      VALUES (@uuid, @orgId, @guideId, @sequence, @importBatchId, @createdAt,
+       @agreementId, @doctorId, @companyId, @submittedOn,
        @amount, @paidOn, @reference, @markedAsRecovery, @parts)`,
     {
       ...payment,
@@ -64,7 +70,13 @@ export const postPayment = (
       parts: JSON.stringify(parts),
     },
   );
-  ledger.payments.push({...payment, id, markedAsRecovery, parts});
+  ledger.payments.push({
+    ...payment,
+    id,
+    markedAsRecovery,
+    parts,
+    previousPaidOn: null,
+  });
   ledger.pendingEvents.push({type: 'paymentRecorded', amount});
 };
 
@@ -83,9 +95,13 @@ export const postRejection = (
   };
   const id = db.insertRow(
     `INSERT INTO rejections (uuid, orgId, guideId, sequence, importBatchId, createdAt,
-       amount, rejectedOn, itemId, procedureCode, reasonCode, reasonText, reasonKey, acceptedAt)
+       agreementId, doctorId, companyId, submittedOn,
+       amount, rejectedOn, itemId, procedureCode, reasonCode, reasonText, reasonKey, acceptedAt,
+       disputeDeadline)
      VALUES (@uuid, @orgId, @guideId, @sequence, @importBatchId, @createdAt,
-       @amount, @rejectedOn, @itemId, @procedureCode, @reasonCode, @reasonText, @reasonKey, @acceptedAt)`,
+       @agreementId, @doctorId, @companyId, @submittedOn,
+       @amount, @rejectedOn, @itemId, @procedureCode, @reasonCode, @reasonText, @reasonKey, @acceptedAt,
+       (SELECT date(@rejectedOn, disputeTermDays || ' days') FROM agreements WHERE id = @agreementId))`,
     rejection,
   );
   ledger.rejections.push({...rejection, id, state: 'pending', disputes: []});

@@ -38,7 +38,8 @@ export const loadLedgers = (
     );
 
   const guides = db.getRows<GuideRow>(
-    `SELECT id AS guideId, agreementId, version, serviceDate, submittedAt, submittedOn, dueDate
+    `SELECT id AS guideId, agreementId, doctorId, companyId, version,
+       serviceDate, submittedAt, submittedOn, dueDate
      FROM guides WHERE id IN (SELECT value FROM json_each(@guideIds))`,
     params,
   );
@@ -49,7 +50,7 @@ export const loadLedgers = (
   );
   const payments = selectByGuide<PaymentRow>(
     'payments',
-    'sequence, amount, voidedAt, paidOn, markedAsRecovery, parts',
+    'sequence, amount, voidedAt, paidOn, previousPaidOn, markedAsRecovery, parts',
     'id',
   );
   const rejections = selectByGuide<Omit<StoredRejection, 'disputes'>>(

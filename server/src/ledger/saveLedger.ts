@@ -6,9 +6,14 @@ import {
   deriveRejectionState,
   deriveStatus,
 } from '../../../domain/ledger/status';
-import {calculateTotals, type Totals} from '../../../domain/ledger/totals';
+import {
+  calculateTotals,
+  excludeVoided,
+  type Totals,
+} from '../../../domain/ledger/totals';
 import type {GuideStatus} from '../../../domain/ledger/types';
 import type {Connection} from '../database/connection';
+import {updateRollups} from '../rollups/updateRollups';
 import type {Scope} from '../scope';
 import type {StoredLedger} from './types';
 
@@ -45,6 +50,21 @@ const saveAllocation = (
   }
 };
 
+const savePreviousPaymentDates = (db: Connection, ledger: StoredLedger) => {
+  const payments = excludeVoided(ledger.payments).sort((a, b) =>
+    a.paidOn.localeCompare(b.paidOn),
+  );
+  payments.forEach((payment, index) => {
+    const previousPaidOn = index === 0 ? null : payments[index - 1].paidOn;
+    if (payment.previousPaidOn !== previousPaidOn) {
+      db.runStatement(
+        'UPDATE payments SET previousPaidOn = @previousPaidOn WHERE id = @id',
+        {id: payment.id, previousPaidOn},
+      );
+    }
+  });
+};
+
 const saveRejectionStates = (
   db: Connection,
   ledger: StoredLedger,
@@ -76,11 +96,7 @@ const saveEvents = (
   }
 };
 
-/**
- * Ends a write to a guide: derives and stores its totals, status and item allocation, records its
- * pending events and increments its version. `ledger` must be loaded again before another write.
- */
-export const saveLedger = (
+const saveLedger = (
   db: Connection,
   scope: Scope,
   ledger: StoredLedger,
@@ -106,6 +122,30 @@ export const saveLedger = (
     },
   );
   saveAllocation(db, ledger, allocateToItems(ledger, totals));
+  savePreviousPaymentDates(db, ledger);
   saveRejectionStates(db, ledger, totals);
   saveEvents(db, scope, ledger, status);
 };
+
+/**
+ * The only way to write to guides. Applies `change` to each ledger, then derives and stores its
+ * totals, status and item allocation, records its events, increments its version and updates the
+ * rollups. A ledger that gains no event is left as it is. Load the ledgers again before another write.
+ */
+export const changeLedgers = (
+  db: Connection,
+  scope: Scope,
+  ledgers: StoredLedger[],
+  change: (ledger: StoredLedger, index: number) => void,
+): void =>
+  updateRollups(
+    db,
+    ledgers.map(ledger => ledger.guideId),
+    () =>
+      ledgers.forEach((ledger, index) => {
+        change(ledger, index);
+        if (ledger.pendingEvents.length > 0) {
+          saveLedger(db, scope, ledger);
+        }
+      }),
+  );

@@ -17,6 +17,7 @@ export interface StoredItem extends LedgerItem {
 export interface StoredPayment extends LedgerPayment {
   id: number;
   paidOn: IsoDate;
+  previousPaidOn: IsoDate | null;
 }
 
 export interface StoredDispute extends LedgerDispute {
@@ -37,10 +38,12 @@ export interface PendingEvent {
   reason?: string;
 }
 
-/** A guide's ledger during one write: load it, change it through `entries.ts`, then call saveLedger. */
+/** A guide's ledger during one write: load it, then change it inside changeLedgers. */
 export interface StoredLedger extends Ledger {
   guideId: number;
   agreementId: number;
+  doctorId: number;
+  companyId: number | null;
   version: number;
   serviceDate: IsoDate;
   submittedAt: string | null;

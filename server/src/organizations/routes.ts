@@ -3,7 +3,11 @@ import {pageQuerySchema} from '../../../domain/api/common';
 import {organizationSchema} from '../../../domain/api/organizations';
 import {parseInput} from '../../../domain/api/validation';
 import type {AppDependencies} from '../dependencies';
-import {createOrganization, listOrganizations} from './organizations';
+import {
+  createOrganization,
+  getOrganization,
+  listOrganizations,
+} from './organizations';
 
 /** The routes that a user can call before choosing an organization. */
 export const createAccountRouter = ({database}: AppDependencies): Router => {
@@ -25,3 +29,9 @@ export const createAccountRouter = ({database}: AppDependencies): Router => {
 
   return router;
 };
+
+/** The routes about the organization in X-Organization-Id. */
+export const createOrganizationRouter = ({database}: AppDependencies): Router =>
+  Router().get('/organization', ({scope}, response) => {
+    response.json(database.runRead(db => getOrganization(db, scope)));
+  });

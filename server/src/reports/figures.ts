@@ -1,18 +1,49 @@
-import type {Figure} from '../../../domain/api/reports';
+import type {Figures, Report} from '../../../domain/api/reports';
+import {calculateRate, sumBy, toMoney, type Cents} from '../../../domain/money';
 
-const SUBMITTED_IN_PERIOD =
-  'orgId = @orgId AND submittedOn BETWEEN @from AND @to';
+interface Billing {
+  billed: Cents;
+  rejected: Cents;
+}
 
-/**
- * The definition of each figure, as a query of `(guideId, amount)` over the parameters `@orgId`,
- * `@from` and `@to`. The dashboard, the reports and the guide list all aggregate these queries.
- */
-export const FIGURE_QUERIES: Record<Figure, string> = {
-  billed: `SELECT id AS guideId, billedTotal AS amount FROM guides WHERE ${SUBMITTED_IN_PERIOD}`,
-  rejected: `SELECT id AS guideId, rejectedTotal AS amount FROM guides
-    WHERE ${SUBMITTED_IN_PERIOD} AND rejectedTotal > 0`,
-  open: `SELECT id AS guideId, openTotal AS amount FROM guides
-    WHERE orgId = @orgId AND submittedOn <= @to AND openTotal > 0`,
-  received: `SELECT guideId, sum(amount) AS amount FROM payments
-    WHERE orgId = @orgId AND paidOn BETWEEN @from AND @to AND voidedAt IS NULL GROUP BY guideId`,
+interface Receipts {
+  received: Cents;
+}
+
+export const toFigures = ({
+  billed = 0,
+  received = 0,
+  rejected = 0,
+}: Partial<Billing & Receipts>): Figures => ({
+  billed: toMoney(billed),
+  received: toMoney(received),
+  rejected: toMoney(rejected),
+  rejectionRate: calculateRate(rejected, billed),
+});
+
+/** Joins billing and receipts by group into report rows, largest billing first. */
+export const buildReport = <Group, Label>(
+  billing: Map<Group, Billing>,
+  receipts: Map<Group, Receipts>,
+  getLabel: (group: Group) => Label,
+): Report<Label & Figures> => {
+  const groups = new Set([...billing.keys(), ...receipts.keys()]);
+  const sums = [...groups]
+    .map(group => ({
+      group,
+      billed: 0,
+      rejected: 0,
+      received: 0,
+      ...billing.get(group),
+      ...receipts.get(group),
+    }))
+    .sort((a, b) => b.billed - a.billed || b.received - a.received);
+  return {
+    rows: sums.map(row => ({...getLabel(row.group), ...toFigures(row)})),
+    totals: toFigures({
+      billed: sumBy(sums, row => row.billed),
+      received: sumBy(sums, row => row.received),
+      rejected: sumBy(sums, row => row.rejected),
+    }),
+  };
 };

@@ -8,7 +8,7 @@ import {
 import type {Hold, LineResult} from '../../../domain/matching/types';
 import type {Connection} from '../database/connection';
 import {postPayment, postRejection} from '../ledger/entries';
-import {saveLedger} from '../ledger/saveLedger';
+import {changeLedgers} from '../ledger/saveLedger';
 import type {StoredLedger} from '../ledger/types';
 import type {Scope} from '../scope';
 import {getPreviewBatch, readBatch} from './batches';
@@ -66,9 +66,6 @@ const postPlan = (
   if (plan.remainder) {
     postRejection(db, scope, ledger, {...plan.remainder, importBatchId});
   }
-  if (ledger.pendingEvents.length > 0) {
-    saveLedger(db, scope, ledger);
-  }
 };
 
 export const applyBatch = (
@@ -87,11 +84,18 @@ export const applyBatch = (
   if (groups.some(differsFromRun)) {
     throw new AppError('batch_changed');
   }
-  for (const {ledger, lines, hold} of groups) {
-    if (ledger && hold === null) {
-      postPlan(db, scope, ledger, planPosting(ledger, lines, paidOn), batch.id);
-    }
-  }
+  const postings = groups.flatMap(({ledger, lines, hold}) =>
+    ledger && hold === null
+      ? [{ledger, plan: planPosting(ledger, lines, paidOn)}]
+      : [],
+  );
+  changeLedgers(
+    db,
+    scope,
+    postings.map(({ledger}) => ledger),
+    (ledger, index) =>
+      postPlan(db, scope, ledger, postings[index].plan, batch.id),
+  );
   db.runStatement(
     "UPDATE importBatches SET status = 'applied', paidOn = @paidOn, appliedBy = @userId, appliedAt = @now WHERE id = @id",
     {...scope, id: batch.id, paidOn},

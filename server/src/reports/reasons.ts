@@ -1,0 +1,36 @@
+import type {ReasonTotal} from '../../../domain/api/reports';
+import {toMoney} from '../../../domain/money';
+import {getReasonCode} from '../../../domain/reasons';
+import type {Connection} from '../database/connection';
+import type {Filter} from '../rollups/dimensions';
+import {REASON_FACT} from '../rollups/facts';
+import {sumFactBy} from '../rollups/sumFact';
+
+/** Returns the text of the organization's latest rejection with `reasonKey`, or an empty string. */
+export const getLatestReasonText = (
+  db: Connection,
+  orgId: number,
+  reasonKey: string,
+): string =>
+  db.findRow<{reasonText: string}>(
+    `SELECT reasonText FROM rejections
+     WHERE orgId = @orgId AND reasonKey = @reasonKey AND reasonText <> '' ORDER BY id DESC LIMIT 1`,
+    {orgId, reasonKey},
+  )?.reasonText ?? '';
+
+/** Returns the `limit` rejection reasons with the most money, largest first. */
+export const getTopReasons = (
+  db: Connection,
+  filter: Filter,
+  limit: number,
+): ReasonTotal[] =>
+  [...sumFactBy(db, REASON_FACT, ['count', 'rejected'], filter, 'key')]
+    .sort(([, a], [, b]) => b.rejected - a.rejected)
+    .slice(0, limit)
+    .map(([reasonKey, {count, rejected}]) => ({
+      reasonKey,
+      reasonCode: getReasonCode(reasonKey),
+      reasonText: getLatestReasonText(db, filter.orgId, reasonKey),
+      count,
+      amount: toMoney(rejected),
+    }));

@@ -1,0 +1,26 @@
+import type {IsoDate} from '../../../domain/dates';
+import type {Connection} from '../database/connection';
+import type {Total} from '../lists/totals';
+import type {Dimensions} from '../rollups/dimensions';
+
+/** Sums the paid and rejected amounts, unsigned, of the lines that applied batches still hold. */
+export const sumHeldLines = (db: Connection, dimensions: Dimensions): Total =>
+  db.getRow(
+    `SELECT count(*) AS count, coalesce(sum(abs(l.paidAmount) + abs(l.rejectedAmount)), 0) AS amount
+     FROM importBatches b
+     JOIN importLines l INDEXED BY heldImportLines ON l.batchId = b.id AND l.hold IS NOT NULL
+     WHERE b.orgId = @orgId AND b.status = 'applied'
+       AND (@agreementId IS NULL OR b.agreementId = @agreementId)
+       AND (@companyId IS NULL OR (SELECT companyId FROM guides WHERE id = l.matchGuideId) = @companyId)`,
+    dimensions,
+  );
+
+/** Returns the payment date of the agreement's latest applied statement. */
+export const getLastStatementDate = (
+  db: Connection,
+  agreementId: number,
+): IsoDate | null =>
+  db.getRow<{paidOn: IsoDate | null}>(
+    "SELECT max(paidOn) AS paidOn FROM importBatches WHERE agreementId = @agreementId AND status = 'applied'",
+    {agreementId},
+  ).paidOn;
