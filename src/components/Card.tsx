@@ -12,6 +12,7 @@ interface CardProps {
   action?: TextButtonProps;
   /** Makes the whole card a button. */
   onPress?: () => void;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -21,6 +22,7 @@ export const Card = ({
   subtitle,
   action,
   onPress,
+  testID,
   style,
   children,
 }: CardProps) => {
@@ -44,13 +46,17 @@ export const Card = ({
   );
   if (onPress) {
     return (
-      <Touchable onPress={onPress} style={[styles.card, style]}>
+      <Touchable testID={testID} onPress={onPress} style={[styles.card, style]}>
         {content}
       </Touchable>
     );
   }
   return (
-    <View role="group" aria-label={title} style={[styles.card, style]}>
+    <View
+      testID={testID}
+      role="group"
+      aria-label={title}
+      style={[styles.card, style]}>
       {content}
     </View>
   );

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsCompact} from '../shared/hooks/useIsCompact';
 import {layout} from '../styles/layout';
 import {colors, radii, sizes, spacing} from '../styles/theme';
 import {AppText} from './AppText';
@@ -15,32 +16,35 @@ export const SegmentedControl = <Value extends string>({
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>) => (
-  <View role="tablist" style={styles.container}>
-    {options.map(option => {
-      const isSelected = option.value === value;
-      return (
-        <Touchable
-          key={option.value}
-          role="tab"
-          aria-selected={isSelected}
-          onPress={() => onChange(option.value)}
-          style={[
-            layout.centered,
-            styles.segment,
-            isSelected && styles.selected,
-          ]}>
-          <AppText
-            variant="label"
-            numberOfLines={1}
-            color={isSelected ? colors.action : colors.textSecondary}>
-            {option.label}
-          </AppText>
-        </Touchable>
-      );
-    })}
-  </View>
-);
+}: SegmentedControlProps<Value>) => {
+  const isCompact = useIsCompact();
+  return (
+    <View role="tablist" style={styles.container}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              layout.centered,
+              styles.segment,
+              isSelected && styles.selected,
+            ]}>
+            <AppText
+              variant={isCompact ? 'captionStrong' : 'label'}
+              numberOfLines={1}
+              color={isSelected ? colors.action : colors.textSecondary}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   container: {

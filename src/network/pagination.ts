@@ -11,6 +11,16 @@ export const CURSOR_PAGINATION = {
   getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
 };
 
+/** The definition of an infinite query whose argument is the list's filter. */
+export const defineLedgerList = (url: string) => ({
+  infiniteQueryOptions: CURSOR_PAGINATION,
+  query: ({queryArg, pageParam}: {queryArg: object; pageParam: string}) => ({
+    url,
+    params: {...queryArg, cursor: pageParam},
+  }),
+  providesTags: ['Ledger' as const],
+});
+
 /** Fetches every page of a short list, for use in a `queryFn`. */
 export const fetchAllPages = async <Item>(
   baseQuery: (

@@ -30,6 +30,15 @@ export const figureColors = {
   rejected: '#D9584A',
 } as const;
 
+/** Shades of the open color, darker with age. */
+export const ageColors = {
+  notDue: '#F2CD92',
+  days1To30: figureColors.open,
+  days31To60: '#D98A2B',
+  days61To90: '#C46E1F',
+  over90: '#A85416',
+} as const;
+
 export const tones = {
   success: {foreground: colors.success, background: '#E3F4EA'},
   info: {foreground: '#2563A8', background: '#E4EEF9'},

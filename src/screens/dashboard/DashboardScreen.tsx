@@ -1,47 +1,56 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import Plus from 'lucide-react-native/icons/plus';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useTranslation} from 'react-i18next';
-import {FIGURES} from '../../../domain/api/reports';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import {ReportFilters} from '../../components/filters/ReportFilters';
-import {QueryContent} from '../../components/layout/QueryContent';
-import {Screen} from '../../components/layout/Screen';
-import {MoneyText} from '../../components/MoneyText';
-import {EmptyState} from '../../components/states/EmptyState';
-import {useGetDashboardQuery} from '../../network/reportsApi';
-import {useFormat} from '../../shared/hooks/useFormat';
-import {useReportQuery} from '../../shared/hooks/useReportQuery';
-import {useAddGuide} from '../guides/useAddGuide';
+import {Avatar} from '../../components/Avatar';
+import {Touchable} from '../../components/Touchable';
+import {useAppNavigation} from '../../routes/stack';
+import {useAppSelector} from '../../shared/redux/hooks';
+import {selectOrganization, selectUser} from '../../shared/redux/sessionSlice';
+import {ROUTES} from '../../shared/utils/routes';
+import {layout} from '../../styles/layout';
+import {colors, sizes, spacing} from '../../styles/theme';
+import {DashboardLayout} from './DashboardLayout';
 
 export const DashboardScreen = () => {
   const {t} = useTranslation();
-  const {formatRate} = useFormat();
-  const addGuide = useAddGuide();
-  const query = useGetDashboardQuery(useReportQuery());
-  return (
-    <Screen title={t('tabs.dashboard')} isRoot toolbar={<ReportFilters />}>
-      <QueryContent query={query}>
-        {dashboard =>
-          dashboard.hasGuides ? (
-            FIGURES.map(figure => (
-              <Card key={figure} title={t(`figures.${figure}`)}>
-                <AppText testID={`figure-${figure}`}>
-                  <MoneyText variant="title" amount={dashboard[figure]} />{' '}
-                  {figure === 'rejected' && formatRate(dashboard.rejectionRate)}
-                </AppText>
-              </Card>
-            ))
-          ) : (
-            <EmptyState
-              icon={FileText}
-              title={t('guides.emptyTitle')}
-              message={t('guides.emptyMessage')}
-              action={{icon: Plus, label: t('guides.add'), onPress: addGuide}}
-            />
-          )
-        }
-      </QueryContent>
-    </Screen>
+  const navigation = useAppNavigation();
+  const user = useAppSelector(selectUser);
+  const organization = useAppSelector(selectOrganization);
+
+  const titleBar = (
+    <View style={[layout.spacedRow, styles.titleBar]}>
+      <Touchable
+        accessibilityHint={t('organizations.switch')}
+        onPress={() => navigation.navigate(ROUTES.Organizations)}
+        style={[layout.row, layout.shrink, styles.button]}>
+        <AppText
+          variant="subheading"
+          color={colors.onHeader}
+          numberOfLines={1}
+          style={layout.shrink}>
+          {organization?.name}
+        </AppText>
+        <View>
+          <ChevronDown size={18} color={colors.onHeader} />
+        </View>
+      </Touchable>
+      <Touchable
+        aria-label={t('dashboard.account')}
+        onPress={() => navigation.navigate(ROUTES.Tabs, {screen: ROUTES.More})}
+        style={[layout.row, styles.button]}>
+        <Avatar name={user?.name ?? ''} />
+      </Touchable>
+    </View>
   );
+  return <DashboardLayout titleBar={titleBar} />;
 };
+
+const styles = StyleSheet.create({
+  titleBar: {paddingHorizontal: spacing.lg},
+  button: {
+    justifyContent: 'flex-end',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+});

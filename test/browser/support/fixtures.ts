@@ -1,4 +1,6 @@
 import {expect, test as base} from '@playwright/test';
+import {OWNER_ACCOUNT} from '../../../dev/accounts';
+import {seedSampleClinic} from '../../../dev/sampleClinic/seedSampleClinic';
 import {createViteConfig} from '../../../dev/viteConfig';
 import {createClinic} from '../../support/clinic';
 import {startTestServer} from '../../support/server';
@@ -22,6 +24,22 @@ export const test = base.extend({
       });
       await provide(webServer.resolvedUrls.local[0]);
       await webServer.close();
+    },
+    {scope: 'worker'},
+  ],
+
+  /** Shared by the worker's tests, which must not change it. */
+  sampleClinic: [
+    async ({server}, provide) => {
+      await server.dependencies.database.runWrite(db =>
+        seedSampleClinic(db, new Date()),
+      );
+      const owner = await server.signIn(OWNER_ACCOUNT);
+      const [organization] = (await owner.get('/organizations')).items;
+      await provide({
+        organization,
+        api: owner.selectOrganization(organization.id),
+      });
     },
     {scope: 'worker'},
   ],

@@ -3,19 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {GuideFilter} from '../../../../domain/api/guideList';
+import {STATUS_FILTERS, type GuideFilter} from '../../../../domain/api/lists';
+import {ListFilters} from '../../../components/filters/ListFilters';
+import {SelectFilter} from '../../../components/filters/SelectFilter';
 import {FloatingButton} from '../../../components/FloatingButton';
 import {PagedList} from '../../../components/layout/PagedList';
 import {Screen} from '../../../components/layout/Screen';
 import {ListSummary} from '../../../components/ListSummary';
 import {SearchField} from '../../../components/SearchField';
 import {EmptyState} from '../../../components/states/EmptyState';
-import {useListGuidesInfiniteQuery} from '../../../network/reportsApi';
+import {useListGuidesInfiniteQuery} from '../../../network/listsApi';
 import {useDebouncedValue} from '../../../shared/hooks/useDebouncedValue';
-import {useFormat} from '../../../shared/hooks/useFormat';
 import {useListFilter} from '../../../shared/hooks/useListFilter';
 import {useAddGuide} from '../useAddGuide';
-import {GuideFilters} from './GuideFilters';
 import {GuideRow} from './GuideRow';
 
 interface GuideBrowserProps {
@@ -31,16 +31,27 @@ export const GuideBrowser = ({
   initialFilter,
 }: GuideBrowserProps) => {
   const {t} = useTranslation();
-  const {formatMoney} = useFormat();
   const addGuide = useAddGuide();
   const [searchText, setSearchText] = useState('');
   const [filter, updateFilter] = useListFilter(initialFilter);
   const q = useDebouncedValue(searchText.trim()) || undefined;
-  const query = useListGuidesInfiniteQuery({...filter, q});
+  const query = useListGuidesInfiniteQuery({...filter, q, total: 'optional'});
 
-  const total = query.currentData?.pages[0].total;
   const isFiltered = q !== undefined || Object.values(filter).some(Boolean);
 
+  const statusChip = (
+    <SelectFilter
+      key="status"
+      title={t('guides.status')}
+      allLabel={t('guides.allStatuses')}
+      options={STATUS_FILTERS.map(value => ({
+        value,
+        label: t(`statuses.${value}`),
+      }))}
+      value={filter.status}
+      onChange={status => updateFilter({status})}
+    />
+  );
   const toolbar = (
     <>
       <SearchField
@@ -48,7 +59,11 @@ export const GuideBrowser = ({
         placeholder={t('guides.searchPlaceholder')}
         onChange={setSearchText}
       />
-      <GuideFilters filter={filter} onChange={updateFilter} />
+      <ListFilters
+        filter={filter}
+        onChange={updateFilter}
+        extraChips={[statusChip]}
+      />
     </>
   );
   return (
@@ -57,15 +72,11 @@ export const GuideBrowser = ({
         query={query}
         renderRow={guide => <GuideRow guide={guide} />}
         header={
-          total &&
-          total.count > 0 && (
-            <ListSummary
-              countText={t('counts.guides', {count: total.count})}
-              totalText={t(`totals.${filter.basis ?? 'billed'}`, {
-                amount: formatMoney(total.amount),
-              })}
-            />
-          )
+          <ListSummary
+            total={query.currentData?.pages[0].total}
+            unit="guides"
+            basis={filter.basis ?? 'billed'}
+          />
         }
         emptyState={
           isFiltered ? (

@@ -1,4 +1,4 @@
-import type {GuideListItem} from '../../../../domain/api/guideList';
+import type {GuideListItem} from '../../../../domain/api/lists';
 import {RecordRow} from '../../../components/RecordRow';
 import {useAppNavigation} from '../../../routes/stack';
 import {useFormat} from '../../../shared/hooks/useFormat';

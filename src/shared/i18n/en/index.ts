@@ -1,6 +1,8 @@
 import {auth} from './auth';
 import {check} from './check';
 import {common} from './common';
+import {dashboard} from './dashboard';
+import {entries} from './entries';
 import {errors} from './errors';
 import {guideDetail} from './guideDetail';
 import {guideEdit} from './guideEdit';
@@ -15,6 +17,8 @@ export const en = {
   ...auth,
   ...check,
   ...common,
+  ...dashboard,
+  ...entries,
   ...errors,
   ...guideDetail,
   ...guideEdit,

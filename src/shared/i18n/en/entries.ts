@@ -1,0 +1,28 @@
+export const entries = {
+  entries: {
+    payments: 'Payments',
+    rejections: 'Rejections',
+    paidOn: 'Paid {{date}}',
+    noPayments: 'No payments found',
+    noRejections: 'No rejections found',
+    emptyMessage: 'Choose other dates, or clear a filter.',
+    state: 'State',
+    allStates: 'All states',
+    reason: 'Reason',
+    allReasons: 'All reasons',
+    daysLeft_one: '{{count, number}} day left',
+    daysLeft_other: '{{count, number}} days left',
+    lastDay: 'Last day',
+    deadlineMissed: 'Deadline passed',
+    states: {
+      pending: 'To dispute',
+      disputed: 'Disputed',
+      won: 'Won',
+      partial: 'Partially won',
+      lost: 'Lost',
+      accepted: 'Loss accepted',
+      recovered: 'Recovered',
+      voided: 'Voided',
+    },
+  },
+};
