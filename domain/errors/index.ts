@@ -1,3 +1,4 @@
+import {ATTACHMENT_ERRORS} from './attachments';
 import {GENERAL_ERRORS} from './general';
 import {GUIDE_ERRORS} from './guides';
 import {ORGANIZATION_ERRORS} from './organizations';
@@ -5,6 +6,7 @@ import {STATEMENT_ERRORS} from './statements';
 
 /** Each error code's HTTP status and English message, in i18next template syntax. */
 export const ERRORS = {
+  ...ATTACHMENT_ERRORS,
   ...GENERAL_ERRORS,
   ...GUIDE_ERRORS,
   ...ORGANIZATION_ERRORS,

@@ -1,6 +1,7 @@
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {AppError} from '../../domain/errors';
+import {createAttachmentRouter} from './attachments/routes';
 import {createSessionRouter, createSignInRouter} from './auth/routes';
 import type {AppDependencies} from './dependencies';
 import {createGuideRouter} from './guides/routes';
@@ -52,6 +53,7 @@ export const createApp = (dependencies: AppDependencies): Express => {
   app.use(createOrganizationRouter(dependencies));
   app.use(createRegistryRouter(dependencies));
   app.use(createGuideRouter(dependencies));
+  app.use(createAttachmentRouter(dependencies));
   app.use(createLedgerRouter(dependencies));
   app.use(createStatementRouter(dependencies));
   app.use(createReportRouter(dependencies));

@@ -1,6 +1,7 @@
 import type {Logger} from 'pino';
 import type {IdTokenVerifier} from './auth/idToken';
 import type {Database} from './database/database';
+import type {GuideReader} from './extraction/guideReader';
 import type {RateLimits} from './http/rateLimits';
 import type {Mailer} from './mail/mailer';
 
@@ -9,6 +10,7 @@ export interface AppDependencies {
   database: Database;
   verifyIdToken: IdTokenVerifier;
   mailer: Mailer;
+  guideReader: GuideReader;
   getCurrentTime: () => Date;
   logger: Logger;
   /** Holds one subdirectory of photos for each organization, named by its UUID. */

@@ -5,16 +5,18 @@ import path from 'node:path';
 import type {JWTVerifyGetKey} from 'jose';
 import pino from 'pino';
 import {createApp} from './app';
+import {schedulePhotoPurge} from './attachments/purgePhotos';
 import {createIdTokenVerifier} from './auth/idToken';
 import {DATABASE_FILE_NAME, openDatabase} from './database/database';
 import type {AppDependencies} from './dependencies';
+import {createProcessReader} from './extraction/processReader';
 import {getRateLimits} from './http/rateLimits';
 import {createSmtpMailer} from './mail/mailer';
 import type {Settings} from './settings';
 
 export interface RunningServer {
   url: string;
-  /** Stops accepting connections, waits for the requests in progress and closes the database. */
+  /** Stops the photo reader, waits for the requests in progress and closes the database. */
   stop(): Promise<void>;
 }
 
@@ -35,6 +37,10 @@ export const createDependencies = (
       settings.GOOGLE_CLIENT_IDS,
     ),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    guideReader: createProcessReader({
+      modulePath: path.join(__dirname, 'extraction/readerProcess'),
+      execArgv: workerExecArgv,
+    }),
     getCurrentTime: () => new Date(),
     logger: pino({level: settings.LOG_LEVEL}),
     mediaDirectory: path.resolve(settings.DATA_DIR, 'media'),
@@ -51,9 +57,12 @@ export const startServer = async (
   const httpServer = app.listen(PORT, HOST);
   await once(httpServer, 'listening');
   const {port} = httpServer.address() as AddressInfo;
+  const cancelPhotoPurge = schedulePhotoPurge(dependencies);
   return {
     url: `http://${HOST}:${port}`,
     stop: async () => {
+      cancelPhotoPurge();
+      await dependencies.guideReader.close();
       await once(httpServer.close(), 'close');
       await dependencies.database.close();
     },
