@@ -12,6 +12,8 @@ CREATE INDEX activeGuidesByServiceDate
 CREATE INDEX guidesBySubmission
   ON guides (orgId, submittedOn, id, agreementId, doctorId, companyId,
     billedTotal, rejectedTotal, recoveredTotal, openTotal);
+CREATE INDEX guidesByDoctorAndSubmission
+  ON guides (doctorId, submittedOn, id, orgId, agreementId, companyId);
 CREATE INDEX openGuidesBySubmission
   ON guides (orgId, submittedOn, id, dueDate, agreementId, doctorId, companyId, openTotal)
   WHERE openTotal > 0;
@@ -22,6 +24,8 @@ CREATE INDEX wonUnpaidGuidesBySubmission
 CREATE INDEX paymentsByDate
   ON payments (orgId, paidOn, id, agreementId, doctorId, companyId,
     amount, previousPaidOn, submittedOn, guideId, voidedAt)
+  WHERE voidedAt IS NULL;
+CREATE INDEX paymentsByDoctor ON payments (doctorId, paidOn, id, orgId, agreementId, companyId)
   WHERE voidedAt IS NULL;
 CREATE INDEX repeatPaymentsByDate
   ON payments (orgId, paidOn, previousPaidOn, agreementId, doctorId, companyId, voidedAt)
@@ -38,7 +42,7 @@ CREATE INDEX rejectionsBySubmission
 CREATE INDEX rejectionsByReason ON rejections (orgId, reasonKey) WHERE reasonText <> '';
 
 CREATE VIRTUAL TABLE guideSearch USING fts5 (
-  searchText, content = guides, content_rowid = id, tokenize = trigram, columnsize = 0
+  searchText, content = guides, content_rowid = id, tokenize = trigram, detail = none, columnsize = 0
 );
 
 CREATE TRIGGER indexInsertedGuide AFTER INSERT ON guides

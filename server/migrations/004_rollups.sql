@@ -58,8 +58,14 @@ CREATE TABLE itemRollup (
   grain TEXT, agreementId INTEGER, month TEXT, doctorId INTEGER, companyId INTEGER, key TEXT,
   count INTEGER NOT NULL,
   billed INTEGER NOT NULL,
+  PRIMARY KEY (orgId, grain, agreementId, month, doctorId, companyId, key)
+) STRICT, WITHOUT ROWID;
+
+CREATE TABLE itemRejectionRollup (
+  orgId INTEGER REFERENCES organizations ON DELETE CASCADE,
+  grain TEXT, agreementId INTEGER, month TEXT, doctorId INTEGER, companyId INTEGER, key TEXT,
+  count INTEGER NOT NULL,
   rejected INTEGER NOT NULL,
-  rejectedCount INTEGER NOT NULL,
   PRIMARY KEY (orgId, grain, agreementId, month, doctorId, companyId, key)
 ) STRICT, WITHOUT ROWID;
 
@@ -106,6 +112,12 @@ END;
 CREATE TRIGGER pruneItemRollup AFTER UPDATE ON itemRollup WHEN new.count = 0
 BEGIN
   DELETE FROM itemRollup WHERE (orgId, grain, agreementId, month, doctorId, companyId, key)
+    = (new.orgId, new.grain, new.agreementId, new.month, new.doctorId, new.companyId, new.key);
+END;
+
+CREATE TRIGGER pruneItemRejectionRollup AFTER UPDATE ON itemRejectionRollup WHEN new.count = 0
+BEGIN
+  DELETE FROM itemRejectionRollup WHERE (orgId, grain, agreementId, month, doctorId, companyId, key)
     = (new.orgId, new.grain, new.agreementId, new.month, new.doctorId, new.companyId, new.key);
 END;
 

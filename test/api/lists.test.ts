@@ -1,5 +1,6 @@
 import {createClinic} from '../support/clinic';
 import {OCTOBER, setUpServer} from '../support/jestServer';
+import {runStatement} from '../support/statements';
 
 const server = setUpServer();
 let clinic;
@@ -101,4 +102,20 @@ describe('the rejection list', () => {
     });
     expect(await listDeadlines()).toEqual(['2026-12-14']);
   });
+});
+
+test('a rejection with only a code shows the last text seen with that code', async () => {
+  await clinic.addRejection(await clinic.createSubmittedGuide(), '10.00', {
+    reasonCode: '9911',
+    reasonText: 'Fora do pacote',
+  });
+  const guide = await clinic.createSubmittedGuide({number: '7'});
+  const batch = await runStatement(
+    clinic,
+    'Guide,Paid,Rejected,Reason code\n7,230.00,20.00,9911',
+  );
+  await clinic.api.post(`/imports/${batch.id}/apply`);
+  expect((await clinic.reloadGuide(guide)).rejections).toMatchObject([
+    {reasonText: 'Fora do pacote'},
+  ]);
 });

@@ -8,6 +8,7 @@ import {
 import {toMoney, type Cents} from '../../../domain/money';
 import type {Connection} from '../database/connection';
 import type {StoredLedger} from '../ledger/types';
+import {buildReasonTextColumn} from '../reports/reasons';
 
 type EntryRow<Entry> = Omit<Entry, 'id' | 'amount'> & {
   id: number;
@@ -71,7 +72,7 @@ export const readRejections = (
     EntryRow<Omit<Rejection, 'claimableAmount' | 'disputes'>>
   >(
     `SELECT r.id, r.uuid, g.uuid AS guideId, i.uuid AS guideItemId, r.procedureCode, r.amount,
-       r.reasonCode, r.reasonText, r.rejectedOn, r.acceptedAt, r.state, r.disputeDeadline,
+       r.reasonCode, ${buildReasonTextColumn('r')}, r.rejectedOn, r.acceptedAt, r.state, r.disputeDeadline,
        b.uuid AS importBatchId, r.createdAt, r.voidedAt, r.voidReason
      FROM rejections r
      JOIN guides g ON g.id = r.guideId

@@ -5,7 +5,7 @@ import {findRecord} from '../database/records';
 import {readGuide} from '../guides/readGuide';
 import type {Scope} from '../scope';
 import {loadLedger} from './loadLedger';
-import {changeLedgers} from './saveLedger';
+import {changeLedger} from './saveLedger';
 import type {StoredLedger} from './types';
 
 /** A row of a table that belongs to a guide. */
@@ -36,7 +36,7 @@ export const changeGuide = (
   change: (ledger: StoredLedger) => void,
 ): Guide => {
   const ledger = loadLedgerAtVersion(db, guideId, expectedVersion);
-  changeLedgers(db, scope, [ledger], change);
+  changeLedger(db, scope, ledger, change);
   return readGuide(db, scope, guideId);
 };
 

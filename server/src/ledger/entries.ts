@@ -40,7 +40,6 @@ const getEntryColumns = (
   sequence: ledger.payments.length + ledger.rejections.length,
   importBatchId: origin.importBatchId ?? null,
   createdAt: scope.now,
-  voidedAt: null,
 });
 
 export const postPayment = (
@@ -51,12 +50,13 @@ export const postPayment = (
 ): void => {
   const {amount, paidOn, parts, reference = null} = input;
   const markedAsRecovery = isRecoveryPayment(calculateTotals(ledger), amount);
-  const payment = {
-    ...getEntryColumns(scope, ledger, input),
+  const columns = Object.assign(getEntryColumns(scope, ledger, input), {
     amount,
     paidOn,
     reference,
-  };
+    markedAsRecovery: Number(markedAsRecovery),
+    parts: JSON.stringify(parts),
+  });
   const id = db.insertRow(
     `INSERT INTO payments (uuid, orgId, guideId, sequence, importBatchId, createdAt,
        agreementId, doctorId, companyId, submittedOn,
@@ -64,18 +64,18 @@ export const postPayment = (
      VALUES (@uuid, @orgId, @guideId, @sequence, @importBatchId, @createdAt,
        @agreementId, @doctorId, @companyId, @submittedOn,
        @amount, @paidOn, @reference, @markedAsRecovery, @parts)`,
-    {
-      ...payment,
-      markedAsRecovery: Number(markedAsRecovery),
-      parts: JSON.stringify(parts),
-    },
+    columns,
   );
   ledger.payments.push({
-    ...payment,
     id,
-    markedAsRecovery,
+    sequence: columns.sequence,
+    amount,
+    paidOn,
     parts,
+    markedAsRecovery,
+    voidedAt: null,
     previousPaidOn: null,
+    isNew: true,
   });
   ledger.pendingEvents.push({type: 'paymentRecorded', amount});
 };
@@ -86,13 +86,18 @@ export const postRejection = (
   ledger: StoredLedger,
   input: NewRejection,
 ): void => {
-  const rejection = {
-    ...input,
-    ...getEntryColumns(scope, ledger, input),
-    itemId: input.itemId ?? null,
+  const {amount, procedureCode, itemId = null} = input;
+  const acceptedAt = input.accepted ? scope.now : null;
+  const columns = Object.assign(getEntryColumns(scope, ledger, input), {
+    amount,
+    procedureCode,
+    itemId,
+    acceptedAt,
+    rejectedOn: input.rejectedOn,
+    reasonCode: input.reasonCode,
+    reasonText: input.reasonText,
     reasonKey: getReasonKey(input),
-    acceptedAt: input.accepted ? scope.now : null,
-  };
+  });
   const id = db.insertRow(
     `INSERT INTO rejections (uuid, orgId, guideId, sequence, importBatchId, createdAt,
        agreementId, doctorId, companyId, submittedOn,
@@ -102,10 +107,20 @@ export const postRejection = (
        @agreementId, @doctorId, @companyId, @submittedOn,
        @amount, @rejectedOn, @itemId, @procedureCode, @reasonCode, @reasonText, @reasonKey, @acceptedAt,
        (SELECT date(@rejectedOn, disputeTermDays || ' days') FROM agreements WHERE id = @agreementId))`,
-    rejection,
+    columns,
   );
-  ledger.rejections.push({...rejection, id, state: 'pending', disputes: []});
-  ledger.pendingEvents.push({type: 'rejectionAdded', amount: input.amount});
+  ledger.rejections.push({
+    id,
+    sequence: columns.sequence,
+    amount,
+    procedureCode,
+    itemId,
+    acceptedAt,
+    voidedAt: null,
+    state: 'pending',
+    disputes: [],
+  });
+  ledger.pendingEvents.push({type: 'rejectionAdded', amount});
 };
 
 export const assertNotVoided = (entry: LedgerEntry): void => {

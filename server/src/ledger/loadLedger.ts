@@ -1,4 +1,4 @@
-import {groupByKey} from '../../../domain/collections';
+import {getById, groupByKey} from '../../../domain/collections';
 import type {Connection} from '../database/connection';
 import type {
   StoredDispute,
@@ -8,14 +8,30 @@ import type {
   StoredRejection,
 } from './types';
 
+// A statement loads thousands of ledgers, so rows are extended in place: in V8 an object spread
+// costs more than reading the row from SQLite.
+
 type GuideRow = Omit<
   StoredLedger,
   'items' | 'payments' | 'rejections' | 'pendingEvents'
 >;
-type PaymentRow = Omit<StoredPayment, 'markedAsRecovery' | 'parts'> & {
-  markedAsRecovery: number;
-  parts: string;
-};
+type PaymentRow = Omit<
+  StoredPayment,
+  'markedAsRecovery' | 'parts' | 'isNew'
+> & {markedFlag: number; partsJson: string};
+type RejectionRow = Omit<StoredRejection, 'disputes'>;
+
+const GUIDE_IDS = '(SELECT value FROM json_each(@guideIds))';
+
+const toPayment = (row: PaymentRow): StoredPayment =>
+  Object.assign(row, {
+    markedAsRecovery: row.markedFlag === 1,
+    parts: JSON.parse(row.partsJson),
+    isNew: false,
+  });
+
+const toRejection = (row: RejectionRow): StoredRejection =>
+  Object.assign(row, {disputes: []});
 
 /** Loads many ledgers with one query per table. `guideIds` must already be scoped to an organization. */
 export const loadLedgers = (
@@ -23,65 +39,50 @@ export const loadLedgers = (
   guideIds: number[],
 ): Map<number, StoredLedger> => {
   const params = {guideIds: JSON.stringify(guideIds)};
-  const selectByGuide = <Row>(
-    table: string,
-    columns: string,
-    orderColumn: string,
-  ) =>
+  const selectByGuide = <Row>(sql: string) =>
     groupByKey(
-      db.getRows<Row & {guideId: number}>(
-        `SELECT guideId, id, ${columns} FROM ${table}
-         WHERE guideId IN (SELECT value FROM json_each(@guideIds)) ORDER BY guideId, ${orderColumn}`,
-        params,
-      ),
+      db.getRows<Row & {guideId: number}>(sql, params),
       row => row.guideId,
     );
 
   const guides = db.getRows<GuideRow>(
-    `SELECT id AS guideId, agreementId, doctorId, companyId, version,
-       serviceDate, submittedAt, submittedOn, dueDate
-     FROM guides WHERE id IN (SELECT value FROM json_each(@guideIds))`,
+    `SELECT id AS guideId, agreementId, doctorId, companyId, version, serviceDate, submittedOn
+     FROM guides WHERE id IN ${GUIDE_IDS}`,
     params,
   );
   const items = selectByGuide<StoredItem>(
-    'guideItems',
-    'procedureCode, total, rejectedTotal',
-    'position',
+    `SELECT guideId, id, procedureCode, total, rejectedTotal
+     FROM guideItems WHERE guideId IN ${GUIDE_IDS} ORDER BY guideId, position`,
   );
   const payments = selectByGuide<PaymentRow>(
-    'payments',
-    'sequence, amount, voidedAt, paidOn, previousPaidOn, markedAsRecovery, parts',
-    'id',
+    `SELECT guideId, id, sequence, amount, voidedAt, paidOn, previousPaidOn,
+       markedAsRecovery AS markedFlag, parts AS partsJson
+     FROM payments WHERE guideId IN ${GUIDE_IDS} ORDER BY guideId, id`,
   );
-  const rejections = selectByGuide<Omit<StoredRejection, 'disputes'>>(
-    'rejections',
-    'sequence, amount, voidedAt, itemId, procedureCode, acceptedAt, reasonKey, state',
-    'id',
+  const rejections = selectByGuide<RejectionRow>(
+    `SELECT guideId, id, sequence, amount, voidedAt, itemId, procedureCode, acceptedAt, state
+     FROM rejections WHERE guideId IN ${GUIDE_IDS} ORDER BY guideId, id`,
   );
-  const disputes = selectByGuide<StoredDispute & {withdrawnAt: string | null}>(
-    'disputes',
-    'rejectionId, status, claimedAmount, recoveredAmount, withdrawnAt',
-    'id',
+  const disputes = selectByGuide<StoredDispute>(
+    `SELECT guideId, id, rejectionId, status, claimedAmount, recoveredAmount
+     FROM disputes WHERE guideId IN ${GUIDE_IDS} AND withdrawnAt IS NULL ORDER BY guideId, id`,
   );
 
-  const toLedger = (guide: GuideRow): StoredLedger => ({
-    ...guide,
-    items: items.get(guide.guideId) ?? [],
-    payments: (payments.get(guide.guideId) ?? []).map(payment => ({
-      ...payment,
-      markedAsRecovery: payment.markedAsRecovery === 1,
-      parts: JSON.parse(payment.parts),
-    })),
-    rejections: (rejections.get(guide.guideId) ?? []).map(rejection => ({
-      ...rejection,
-      disputes: (disputes.get(guide.guideId) ?? []).filter(
-        dispute =>
-          dispute.rejectionId === rejection.id && dispute.withdrawnAt === null,
-      ),
-    })),
-    pendingEvents: [],
-  });
-  return new Map(guides.map(guide => [guide.guideId, toLedger(guide)]));
+  const ledgers = new Map<number, StoredLedger>();
+  for (const guide of guides) {
+    const {guideId} = guide;
+    const ledger: StoredLedger = Object.assign(guide, {
+      items: items.get(guideId) ?? [],
+      payments: payments.get(guideId)?.map(toPayment) ?? [],
+      rejections: rejections.get(guideId)?.map(toRejection) ?? [],
+      pendingEvents: [],
+    });
+    for (const dispute of disputes.get(guideId) ?? []) {
+      getById(ledger.rejections, dispute.rejectionId).disputes.push(dispute);
+    }
+    ledgers.set(guideId, ledger);
+  }
+  return ledgers;
 };
 
 export const loadLedger = (db: Connection, guideId: number): StoredLedger => {

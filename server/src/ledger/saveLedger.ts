@@ -13,9 +13,53 @@ import {
 } from '../../../domain/ledger/totals';
 import type {GuideStatus} from '../../../domain/ledger/types';
 import type {Connection} from '../database/connection';
+import {FACTS, ITEM_FACT} from '../rollups/facts';
 import {updateRollups} from '../rollups/updateRollups';
 import type {Scope} from '../scope';
 import type {StoredLedger} from './types';
+
+// SQLite rewrites every index on a column that SET names, even when its value stays the same. The
+// columns that posting money cannot change are therefore set only by the writes that change them.
+const buildUpdate = (extraAssignments: string) => `
+  UPDATE guides SET ${extraAssignments}
+    status = @status, receivedTotal = @received, rejectedTotal = @rejected, openTotal = @open,
+    recoveredTotal = @recovered, wonUnpaidTotal = @wonUnpaid, version = version + 1, updatedAt = @now
+  WHERE id = @guideId`;
+
+const UPDATE_AFTER_POSTING = buildUpdate('');
+const UPDATE_AFTER_EDIT = buildUpdate(
+  'billedTotal = @billed, dueDate = coalesce(@dueDate, dueDate),',
+);
+const UPDATE_AFTER_SUBMISSION = buildUpdate(
+  'billedTotal = @billed, dueDate = @dueDate, submittedOn = @submittedOn, submittedAt = @submittedAt,',
+);
+
+const chooseUpdate = ({submittedAt, pendingEvents}: StoredLedger) => {
+  if (submittedAt !== undefined) {
+    return UPDATE_AFTER_SUBMISSION;
+  }
+  const isEdit = pendingEvents.some(
+    ({type}) => type === 'created' || type === 'edited',
+  );
+  return isEdit ? UPDATE_AFTER_EDIT : UPDATE_AFTER_POSTING;
+};
+
+const saveGuideRow = (
+  db: Connection,
+  {now}: Scope,
+  ledger: StoredLedger,
+  totals: Totals,
+  status: GuideStatus,
+) => {
+  const {guideId, submittedOn, submittedAt = null, dueDate = null} = ledger;
+  db.runStatement(
+    chooseUpdate(ledger),
+    Object.assign(
+      {guideId, submittedOn, submittedAt, dueDate, status, now},
+      totals,
+    ),
+  );
+};
 
 const saveAllocation = (
   db: Connection,
@@ -32,9 +76,12 @@ const saveAllocation = (
     }
   });
   for (const payment of ledger.payments) {
-    db.runStatement('DELETE FROM paymentShares WHERE paymentId = @id', {
-      id: payment.id,
-    });
+    if (!payment.isNew) {
+      db.runStatement(
+        'DELETE FROM paymentShares WHERE paymentId = @id',
+        payment,
+      );
+    }
     allocation.sharesByPayment.get(payment)?.forEach((amount, index) => {
       if (amount > 0) {
         db.runStatement(
@@ -96,6 +143,7 @@ const saveEvents = (
   }
 };
 
+/** Derives and stores the guide's totals, status and item allocation, records its events and increments its version. */
 const saveLedger = (
   db: Connection,
   scope: Scope,
@@ -103,49 +151,47 @@ const saveLedger = (
 ): void => {
   const totals = calculateTotals(ledger);
   const status = deriveStatus(ledger, totals);
-  const {guideId, submittedAt, submittedOn, dueDate} = ledger;
-  db.runStatement(
-    `UPDATE guides SET
-       status = @status, submittedAt = @submittedAt, submittedOn = @submittedOn, dueDate = @dueDate,
-       billedTotal = @billed, receivedTotal = @received, rejectedTotal = @rejected,
-       recoveredTotal = @recovered, wonUnpaidTotal = @wonUnpaid, openTotal = @open,
-       version = version + 1, updatedAt = @now
-     WHERE id = @guideId`,
-    {
-      ...totals,
-      guideId,
-      status,
-      submittedAt,
-      submittedOn,
-      dueDate,
-      now: scope.now,
-    },
-  );
+  saveGuideRow(db, scope, ledger, totals, status);
   saveAllocation(db, ledger, allocateToItems(ledger, totals));
   savePreviousPaymentDates(db, ledger);
   saveRejectionStates(db, ledger, totals);
   saveEvents(db, scope, ledger, status);
 };
 
+/** Applies any `change` to one guide and saves it. Load the ledger again before another write. */
+export const changeLedger = (
+  db: Connection,
+  scope: Scope,
+  ledger: StoredLedger,
+  change: (ledger: StoredLedger) => void,
+): void =>
+  updateRollups(db, [ledger.guideId], () => {
+    change(ledger);
+    saveLedger(db, scope, ledger);
+  });
+
 /**
- * The only way to write to guides. Applies `change` to each ledger, then derives and stores its
- * totals, status and item allocation, records its events, increments its version and updates the
- * rollups. A ledger that gains no event is left as it is. Load the ledgers again before another write.
+ * Like changeLedger for many guides, where `change` may only post entries, void them or submit a
+ * draft. A ledger that gains no event is left as it is.
  */
 export const changeLedgers = (
   db: Connection,
   scope: Scope,
   ledgers: StoredLedger[],
   change: (ledger: StoredLedger, index: number) => void,
-): void =>
-  updateRollups(
-    db,
-    ledgers.map(ledger => ledger.guideId),
-    () =>
-      ledgers.forEach((ledger, index) => {
-        change(ledger, index);
-        if (ledger.pendingEvents.length > 0) {
-          saveLedger(db, scope, ledger);
-        }
-      }),
-  );
+): void => {
+  const guideIds = ledgers.map(ledger => ledger.guideId);
+  const hasDrafts = ledgers.some(ledger => ledger.submittedOn === null);
+  const affectedFacts = hasDrafts
+    ? FACTS
+    : FACTS.filter(fact => fact !== ITEM_FACT);
+
+  const writeLedgers = () =>
+    ledgers.forEach((ledger, index) => {
+      change(ledger, index);
+      if (ledger.pendingEvents.length > 0) {
+        saveLedger(db, scope, ledger);
+      }
+    });
+  updateRollups(db, guideIds, writeLedgers, affectedFacts);
+};

@@ -18,6 +18,8 @@ export interface StoredPayment extends LedgerPayment {
   id: number;
   paidOn: IsoDate;
   previousPaidOn: IsoDate | null;
+  /** Posted during this write, so it has no stored item shares yet. */
+  isNew: boolean;
 }
 
 export interface StoredDispute extends LedgerDispute {
@@ -27,7 +29,7 @@ export interface StoredDispute extends LedgerDispute {
 
 export interface StoredRejection extends LedgerRejection {
   id: number;
-  reasonKey: string;
+
   state: RejectionState;
   disputes: StoredDispute[];
 }
@@ -46,8 +48,9 @@ export interface StoredLedger extends Ledger {
   companyId: number | null;
   version: number;
   serviceDate: IsoDate;
-  submittedAt: string | null;
-  dueDate: IsoDate | null;
+  /** Not loaded. A write sets these two only to change them. */
+  submittedAt?: string | null;
+  dueDate?: IsoDate | null;
   items: StoredItem[];
   payments: StoredPayment[];
   rejections: StoredRejection[];

@@ -3,6 +3,7 @@ import {
   DUE_DATE_FACT,
   GUIDE_AMOUNTS,
   ITEM_FACT,
+  ITEM_REJECTION_FACT,
   PAYMENT_FACT,
   STATUS_FACT,
   SUBMISSION_FACT,
@@ -12,7 +13,7 @@ import {
 /** How to list the guides behind a figure. The source yields at most one row `f` for each guide. */
 export interface GuideBasis extends Pick<
   Fact,
-  'table' | 'condition' | 'dateColumn' | 'dateIndex'
+  'table' | 'condition' | 'dateColumn' | 'dateIndex' | 'doctorIndex'
 > {
   /** The guide's part of the figure. */
   amount: string;
@@ -46,7 +47,7 @@ export const GUIDE_BASES: Record<Basis, GuideBasis> = {
   rejected: {
     ...createSubmissionBasis(GUIDE_AMOUNTS.rejected),
     procedureAmount: sumProcedureItems(
-      `nullif(${ITEM_FACT.measures.rejected}, 0)`,
+      `nullif(${ITEM_REJECTION_FACT.measures.rejected}, 0)`,
     ),
   },
   recovered: createSubmissionBasis(GUIDE_AMOUNTS.recovered),
@@ -57,6 +58,7 @@ export const GUIDE_BASES: Record<Basis, GuideBasis> = {
   wonUnpaid: {
     ...createSubmissionBasis('f.wonUnpaidTotal'),
     dateIndex: 'wonUnpaidGuidesBySubmission',
+    doctorIndex: undefined,
   },
   received: {
     ...PAYMENT_FACT,

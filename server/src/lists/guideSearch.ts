@@ -14,6 +14,22 @@ export interface GuideSearch {
   isNarrow: boolean;
 }
 
+/** Returns the fewest trigrams that cover `term`. Each further one would cost another index scan. */
+const splitIntoTrigrams = (term: string): string[] => {
+  const characters = [...term];
+  if (characters.length < TRIGRAM_LENGTH) {
+    return [];
+  }
+  return Array.from(
+    {length: Math.ceil(characters.length / TRIGRAM_LENGTH)},
+    (_, index) =>
+      characters
+        .slice(0, (index + 1) * TRIGRAM_LENGTH)
+        .slice(-TRIGRAM_LENGTH)
+        .join(''),
+  );
+};
+
 /** Returns null when the search is too broad, or too short, for the trigram index. */
 const findCandidateIds = (
   db: Connection,
@@ -21,8 +37,8 @@ const findCandidateIds = (
   doctorIds: string,
 ): number[] | null => {
   const phrases = terms
-    .filter(term => [...term].length >= TRIGRAM_LENGTH)
-    .map(term => `"${term.replaceAll('"', '""')}"`);
+    .flatMap(splitIntoTrigrams)
+    .map(trigram => `"${trigram.replaceAll('"', '""')}"`);
   if (phrases.length === 0) {
     return null;
   }

@@ -5,6 +5,7 @@ import {ALL_TIME} from '../../../domain/periods';
 import type {Connection} from '../database/connection';
 import {
   buildDimensionCondition,
+  chooseIndex,
   resolveFilter,
   toOpenFilter,
   type Filter,
@@ -33,12 +34,11 @@ const chooseServiceDateIndex = (
   if (status && status !== 'paid' && status !== 'closed') {
     return {
       dateIndex: 'activeGuidesByServiceDate',
+      doctorIndex: undefined,
       condition: "f.status <> 'paid' AND f.status <> 'closed'",
     };
   }
-  if (filter.doctorId !== null) {
-    return {dateIndex: 'guidesByDoctor'};
-  }
+
   if (filter.agreementId !== null) {
     return {dateIndex: 'guidesByAgreement'};
   }
@@ -100,7 +100,7 @@ export const buildGuideSelection = (
     : 'INDEXED BY paymentsByGuide';
   const indexHint = search?.isNarrow
     ? guideIdIndexHint
-    : `INDEXED BY ${basis.dateIndex}`;
+    : `INDEXED BY ${chooseIndex(basis, filter)}`;
   // SQLite drops a LEFT JOIN that no condition uses.
   const guideJoin = isGuideTable
     ? ''

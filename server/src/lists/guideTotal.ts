@@ -5,6 +5,7 @@ import {buildDimensionCondition, type Filter} from '../rollups/dimensions';
 import {
   DUE_DATE_FACT,
   ITEM_FACT,
+  ITEM_REJECTION_FACT,
   PAYMENT_FACT,
   STATUS_FACT,
   SUBMISSION_FACT,
@@ -73,12 +74,21 @@ const findRollupTotal = (
       withKey(filter, status),
     );
   }
-  if (procedureCode && (basis === 'billed' || basis === 'rejected')) {
+  if (procedureCode && basis === 'billed') {
     return sumFactTotal(
       db,
       ITEM_FACT,
-      basis === 'billed' ? 'count' : 'rejectedCount',
-      basis,
+      'count',
+      'billed',
+      withKey(filter, procedureCode),
+    );
+  }
+  if (procedureCode && basis === 'rejected') {
+    return sumFactTotal(
+      db,
+      ITEM_REJECTION_FACT,
+      'count',
+      'rejected',
       withKey(filter, procedureCode),
     );
   }

@@ -5,7 +5,11 @@ import type {
 } from '../../../domain/api/lists';
 import type {Connection} from '../database/connection';
 import {createPage, decodeCursor} from '../database/pagination';
-import {buildDimensionCondition, resolveFilter} from '../rollups/dimensions';
+import {
+  buildDimensionCondition,
+  chooseIndex,
+  resolveFilter,
+} from '../rollups/dimensions';
 import {PAYMENT_FACT} from '../rollups/facts';
 import type {Scope} from '../scope';
 import {
@@ -24,10 +28,10 @@ export const listPayments = (
 ): PageWithTotal<PaymentListItem> => {
   const filter = resolveFilter(db, scope, query);
   const cursor = decodeCursor(query.cursor);
-  const {condition, dateColumn, dateIndex} = PAYMENT_FACT;
+  const {condition, dateColumn} = PAYMENT_FACT;
   const rows = db.getRows<EntryRow<PaymentListItem>>(
     `SELECT ${ENTRY_COLUMNS}, f.paidOn, f.reference, ${dateColumn} AS sortKey
-     FROM payments f INDEXED BY ${dateIndex} ${ENTRY_JOINS}
+     FROM payments f INDEXED BY ${chooseIndex(PAYMENT_FACT, filter)} ${ENTRY_JOINS}
      WHERE ${buildDimensionCondition(filter)} AND ${condition} AND ${dateColumn} BETWEEN @from AND @to
        ${cursor ? `AND (${dateColumn}, f.id) < (@sortKey, @id)` : ''}
      ORDER BY ${dateColumn} DESC, f.id DESC LIMIT @limit + 1`,

@@ -5,6 +5,7 @@ import type {
 } from '../../../domain/api/lists';
 import type {Connection} from '../database/connection';
 import {createPage, decodeCursor, type Cursor} from '../database/pagination';
+import {buildReasonTextColumn} from '../reports/reasons';
 import {buildDimensionCondition, resolveFilter} from '../rollups/dimensions';
 import {REASON_FACT} from '../rollups/facts';
 import {withKey} from '../rollups/sumFact';
@@ -34,7 +35,7 @@ export const listRejections = (
 
   const selectRows = (start: Cursor, direction: 'ASC' | 'DESC') =>
     db.getRows<EntryRow<RejectionListItem>>(
-      `SELECT ${ENTRY_COLUMNS}, f.reasonCode, f.reasonText, f.rejectedOn, f.state,
+      `SELECT ${ENTRY_COLUMNS}, f.reasonCode, ${buildReasonTextColumn('f')}, f.rejectedOn, f.state,
          f.disputeDeadline, f.disputeDeadline AS sortKey
        FROM ${table} ${ENTRY_JOINS}
        WHERE ${condition} AND (f.disputeDeadline, f.id) ${direction === 'ASC' ? '>' : '<'} (@sortKey, @id)

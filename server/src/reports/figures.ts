@@ -1,43 +1,41 @@
 import type {Figures, Report} from '../../../domain/api/reports';
 import {calculateRate, sumBy, toMoney, type Cents} from '../../../domain/money';
 
-interface Billing {
+interface Amounts {
   billed: Cents;
-  rejected: Cents;
-}
-
-interface Receipts {
   received: Cents;
+  rejected: Cents;
 }
 
 export const toFigures = ({
   billed = 0,
   received = 0,
   rejected = 0,
-}: Partial<Billing & Receipts>): Figures => ({
+}: Partial<Amounts>): Figures => ({
   billed: toMoney(billed),
   received: toMoney(received),
   rejected: toMoney(rejected),
   rejectionRate: calculateRate(rejected, billed),
 });
 
-/** Joins billing and receipts by group into report rows, largest billing first. */
+/** Merges the amounts that `sources` have for each group into report rows, largest billing first. */
 export const buildReport = <Group, Label>(
-  billing: Map<Group, Billing>,
-  receipts: Map<Group, Receipts>,
+  sources: Map<Group, Partial<Amounts>>[],
   getLabel: (group: Group) => Label,
 ): Report<Label & Figures> => {
-  const groups = new Set([...billing.keys(), ...receipts.keys()]);
-  const sums = [...groups]
-    .map(group => ({
+  const sumsByGroup = new Map<Group, Amounts & {group: Group}>();
+  for (const [group, amounts] of sources.flatMap(source => [...source])) {
+    const current = sumsByGroup.get(group) ?? {
       group,
       billed: 0,
-      rejected: 0,
       received: 0,
-      ...billing.get(group),
-      ...receipts.get(group),
-    }))
-    .sort((a, b) => b.billed - a.billed || b.received - a.received);
+      rejected: 0,
+    };
+    sumsByGroup.set(group, {...current, ...amounts});
+  }
+  const sums = [...sumsByGroup.values()].sort(
+    (a, b) => b.billed - a.billed || b.received - a.received,
+  );
   return {
     rows: sums.map(row => ({...getLabel(row.group), ...toFigures(row)})),
     totals: toFigures({

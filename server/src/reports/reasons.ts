@@ -6,6 +6,14 @@ import type {Filter} from '../rollups/dimensions';
 import {REASON_FACT} from '../rollups/facts';
 import {sumFactBy} from '../rollups/sumFact';
 
+const buildLatestTextQuery = (orgId: string, reasonKey: string) => `
+  SELECT reasonText FROM rejections
+  WHERE orgId = ${orgId} AND reasonKey = ${reasonKey} AND reasonText <> '' ORDER BY id DESC LIMIT 1`;
+
+/** Selects the text of the rejection `alias` or, when it has only a code, the last text seen with that code. */
+export const buildReasonTextColumn = (alias: string): string =>
+  `coalesce(nullif(${alias}.reasonText, ''), (${buildLatestTextQuery(`${alias}.orgId`, `${alias}.reasonKey`)}), '') AS reasonText`;
+
 /** Returns the text of the organization's latest rejection with `reasonKey`, or an empty string. */
 export const getLatestReasonText = (
   db: Connection,
@@ -13,8 +21,7 @@ export const getLatestReasonText = (
   reasonKey: string,
 ): string =>
   db.findRow<{reasonText: string}>(
-    `SELECT reasonText FROM rejections
-     WHERE orgId = @orgId AND reasonKey = @reasonKey AND reasonText <> '' ORDER BY id DESC LIMIT 1`,
+    buildLatestTextQuery('@orgId', '@reasonKey'),
     {orgId, reasonKey},
   )?.reasonText ?? '';
 

@@ -10,6 +10,7 @@ import type {Filter} from '../rollups/dimensions';
 import {
   ITEM_FACT,
   ITEM_PAYMENT_FACT,
+  ITEM_REJECTION_FACT,
   PAYMENT_FACT,
   SUBMISSION_FACT,
 } from '../rollups/facts';
@@ -35,8 +36,10 @@ const getGuideReport = <Label>(
   getLabel: (db: Connection, id: number) => Label,
 ) =>
   buildReport(
-    sumFactBy(db, SUBMISSION_FACT, ['billed', 'rejected'], filter, grouping),
-    sumFactBy(db, PAYMENT_FACT, ['received'], filter, grouping),
+    [
+      sumFactBy(db, SUBMISSION_FACT, ['billed', 'rejected'], filter, grouping),
+      sumFactBy(db, PAYMENT_FACT, ['received'], filter, grouping),
+    ],
     id => getLabel(db, id),
   );
 
@@ -57,8 +60,11 @@ export const getProcedureReport = (
   filter: Filter,
 ): Report<ProcedureFigures> =>
   buildReport(
-    sumFactBy(db, ITEM_FACT, ['billed', 'rejected'], filter, 'key'),
-    sumFactBy(db, ITEM_PAYMENT_FACT, ['received'], filter, 'key'),
+    [
+      sumFactBy(db, ITEM_FACT, ['billed'], filter, 'key'),
+      sumFactBy(db, ITEM_REJECTION_FACT, ['rejected'], filter, 'key'),
+      sumFactBy(db, ITEM_PAYMENT_FACT, ['received'], filter, 'key'),
+    ],
     procedureCode => ({
       procedureCode,
       description: getProcedureDescription(db, filter.orgId, procedureCode),

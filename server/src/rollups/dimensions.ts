@@ -4,6 +4,7 @@ import {ALL_TIME} from '../../../domain/periods';
 import type {Connection} from '../database/connection';
 import {getRecord, type RecordTable} from '../database/records';
 import type {Scope} from '../scope';
+import type {Fact} from './facts';
 
 /** Integer ids to filter by. Null leaves a dimension unfiltered. */
 export interface Dimensions {
@@ -44,3 +45,8 @@ export const toOpenFilter = (filter: Filter): Filter => ({
   ...filter,
   from: ALL_TIME.from,
 });
+
+export const chooseIndex = (
+  {dateIndex, doctorIndex}: Pick<Fact, 'dateIndex' | 'doctorIndex'>,
+  {doctorId}: Dimensions,
+): string => (doctorId !== null && doctorIndex ? doctorIndex : dateIndex);

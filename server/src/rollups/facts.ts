@@ -29,6 +29,8 @@ export interface Fact<Measure extends string = string> {
   dateColumn: string;
   /** An index that starts with `orgId` and `dateColumn`. */
   dateIndex: string;
+  /** An index that starts with `doctorId` and `dateColumn`. */
+  doctorIndex?: string;
   /** The fact's own extra dimension. */
   key: string;
   /** Additive aggregates. Every fact has a positive `count`. */
@@ -54,6 +56,7 @@ const SUBMITTED_GUIDES = {
   condition: 'f.submittedOn IS NOT NULL',
   dateColumn: 'f.submittedOn',
   dateIndex: 'guidesBySubmission',
+  doctorIndex: 'guidesByDoctorAndSubmission',
   key: "''",
 } as const;
 
@@ -63,6 +66,7 @@ const PAYMENTS = {
   condition: 'f.voidedAt IS NULL',
   dateColumn: 'f.paidOn',
   dateIndex: 'paymentsByDate',
+  doctorIndex: 'paymentsByDoctor',
   key: "''",
 } as const;
 
@@ -73,6 +77,7 @@ export const STATUS_FACT = {
   condition: 'TRUE',
   dateColumn: 'f.serviceDate',
   dateIndex: 'guidesByServiceDate',
+  doctorIndex: 'guidesByDoctor',
   key: 'f.status',
   measures: {count: 'count(*)', billed: `sum(${GUIDE_AMOUNTS.billed})`},
   rollupTable: 'statusRollup',
@@ -103,6 +108,7 @@ export const DUE_DATE_FACT = {
   ...SUBMITTED_GUIDES,
   condition: `${SUBMITTED_GUIDES.condition} AND ${GUIDE_AMOUNTS.open} > 0`,
   dateIndex: 'openGuidesBySubmission',
+  doctorIndex: undefined,
   key: 'f.dueDate',
   measures: {count: 'count(*)', open: `sum(${GUIDE_AMOUNTS.open})`},
   rollupTable: 'dueDateRollup',
@@ -113,14 +119,16 @@ export const ITEM_FACT = {
   ...SUBMITTED_GUIDES,
   joins: 'CROSS JOIN guideItems i ON i.guideId = f.id',
   key: 'i.procedureCode',
-  measures: {
-    count: 'count(DISTINCT f.id)',
-    billed: 'sum(i.total)',
-    rejected: 'sum(i.rejectedTotal)',
-    rejectedCount: 'count(DISTINCT f.id) FILTER (WHERE i.rejectedTotal > 0)',
-  },
+  measures: {count: 'count(DISTINCT f.id)', billed: 'sum(i.total)'},
   rollupTable: 'itemRollup',
   grains: ['all', 'agreement'],
+} satisfies Fact;
+
+export const ITEM_REJECTION_FACT = {
+  ...ITEM_FACT,
+  condition: `${GUIDE_AMOUNTS.rejected} > 0 AND i.rejectedTotal > 0`,
+  measures: {count: 'count(DISTINCT f.id)', rejected: 'sum(i.rejectedTotal)'},
+  rollupTable: 'itemRejectionRollup',
 } satisfies Fact;
 
 export const PAYMENT_FACT = {
@@ -163,6 +171,7 @@ export const FACTS: Fact[] = [
   SUBMISSION_FACT,
   DUE_DATE_FACT,
   ITEM_FACT,
+  ITEM_REJECTION_FACT,
   PAYMENT_FACT,
   ITEM_PAYMENT_FACT,
   REASON_FACT,

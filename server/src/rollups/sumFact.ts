@@ -1,7 +1,7 @@
 import type {Period} from '../../../domain/dates';
 import {splitByMonths} from '../../../domain/periods';
 import type {Connection} from '../database/connection';
-import {buildDimensionCondition, type Filter} from './dimensions';
+import {buildDimensionCondition, chooseIndex, type Filter} from './dimensions';
 import {GRAINS, type Fact, type Grain} from './facts';
 
 interface GroupValues {
@@ -64,7 +64,7 @@ const buildBaseTableSql = ({fact, measures, filter, grouping}: FactQuery) => {
   return `
     SELECT ${groupExpressions[grouping] ?? `f.${grouping}`} AS groupValue,
       ${measures.map(name => `${fact.measures[name]} AS ${name}`).join()}
-    FROM ${fact.table} f INDEXED BY ${fact.dateIndex} ${fact.joins}
+    FROM ${fact.table} f INDEXED BY ${chooseIndex(fact, filter)} ${fact.joins}
     WHERE ${buildDimensionCondition(filter)} AND ${fact.condition}
       AND ${fact.dateColumn} BETWEEN @from AND @to
       ${filter.keyRange ? `AND ${fact.key} BETWEEN @minKey AND @maxKey` : ''}

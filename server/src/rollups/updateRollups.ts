@@ -40,32 +40,47 @@ const buildStatements = (fact: Fact) => {
   };
 };
 
-const STATEMENTS = FACTS.map(buildStatements);
+const STATEMENTS = FACTS.map(fact => ({fact, ...buildStatements(fact)}));
 
-const stageFacts = (db: Connection, guideIds: number[], sign: 1 | -1) => {
+const stageFacts = (
+  db: Connection,
+  guideIds: number[],
+  sign: 1 | -1,
+  facts: Fact[],
+) => {
+  // A JavaScript number would bind as a float.
   const params = {guideIds: JSON.stringify(guideIds), sign: BigInt(sign)};
-  for (const {create, stage} of STATEMENTS) {
+  for (const {create, stage} of STATEMENTS.filter(({fact}) =>
+    facts.includes(fact),
+  )) {
     db.runStatement(create);
     db.runStatement(stage, params);
   }
 };
 
 /** Adds guides that the rollups do not count yet. */
-export const addToRollups = (db: Connection, guideIds: number[]): void => {
-  stageFacts(db, guideIds, 1);
-  for (const {merges, clear} of STATEMENTS) {
+export const addToRollups = (
+  db: Connection,
+  guideIds: number[],
+  facts = FACTS,
+): void => {
+  stageFacts(db, guideIds, 1, facts);
+  for (const {merges, clear} of STATEMENTS.filter(({fact}) =>
+    facts.includes(fact),
+  )) {
     merges.forEach(merge => db.runStatement(merge));
     db.runStatement(clear);
   }
 };
 
-/** Runs `write`, which may change or delete only the guides `guideIds`, and updates the rollups to match. */
+/** Runs `write`, which may change only the `facts` of the guides `guideIds`, and updates the rollups to match. */
 export const updateRollups = (
   db: Connection,
   guideIds: number[],
   write: () => void,
+  facts = FACTS,
 ): void => {
-  stageFacts(db, guideIds, -1);
+  stageFacts(db, guideIds, -1, facts);
   write();
-  addToRollups(db, guideIds);
+  addToRollups(db, guideIds, facts);
 };
