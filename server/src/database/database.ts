@@ -8,7 +8,7 @@ import {migrateDatabase} from './migrate';
 
 export const DATABASE_FILE_NAME = 'guiara.sqlite';
 
-/** Every method runs its operation in one transaction. Writes and jobs share one FIFO queue. */
+/** Every `run` method runs its operation in one transaction. Writes and jobs share one FIFO queue. */
 export interface Database {
   runRead<Result>(operation: (db: Connection) => Result): Result;
   runWrite<Result>(operation: (db: Connection) => Result): Promise<Result>;
@@ -18,6 +18,8 @@ export interface Database {
     scope: Scope,
     input: JobInput<Name>,
   ): Promise<JobResult<Name>>;
+  /** Rewrites the search index, the database file and the WAL without deleted rows. Writes wait for it. */
+  purgeDeletedData(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -54,6 +56,10 @@ export const openDatabase = (
         }
         return outcome.result;
       }),
+    purgeDeletedData: () =>
+      writeLock.runExclusive(() =>
+        workerPool.run(undefined, {name: 'purgeDeletedData'}),
+      ),
     close: async () => {
       await writeLock.waitForUnlock();
       await workerPool.destroy();

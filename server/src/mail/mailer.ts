@@ -1,5 +1,8 @@
 import nodemailer from 'nodemailer';
 
+/** Short enough that a failure is reported before the app's own request times out. */
+const SMTP_TIMEOUT_MS = 8000;
+
 export interface Mail {
   to: string;
   subject: string;
@@ -11,7 +14,13 @@ export interface Mailer {
 }
 
 export const createSmtpMailer = (smtpUrl: string, from: string): Mailer => {
-  const transport = nodemailer.createTransport(smtpUrl);
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
   return {
     sendMail: async mail => {
       await transport.sendMail({...mail, from});

@@ -1,0 +1,13 @@
+CREATE TABLE invites (
+  id INTEGER PRIMARY KEY,
+  uuid TEXT NOT NULL,
+  orgId INTEGER NOT NULL REFERENCES organizations ON DELETE CASCADE,
+  email TEXT NOT NULL,
+  role TEXT NOT NULL CHECK (role IN ('owner', 'staff')),
+  status TEXT NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'accepted', 'revoked')),
+  -- SHA-256 of the code, which only the mail contains.
+  codeHash TEXT NOT NULL UNIQUE,
+  expiresAt TEXT NOT NULL,
+  UNIQUE (orgId, uuid)
+) STRICT;
+CREATE UNIQUE INDEX pendingInvitesByEmail ON invites (orgId, email) WHERE status = 'pending';
