@@ -1,33 +1,60 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Figures} from '../../domain/api/reports';
+import {useFormat} from '../shared/hooks/useFormat';
+import {useIsCompact} from '../shared/hooks/useIsCompact';
 import {layout} from '../styles/layout';
-import {sizes, spacing} from '../styles/theme';
+import {colors, radii, sizes, spacing} from '../styles/theme';
 import {AppText} from './AppText';
-import {MoneyText} from './MoneyText';
 import {RateBadge} from './RateBadge';
 import {Touchable} from './Touchable';
 
-const COLUMNS = ['billed', 'received', 'rejected'] as const;
+export const MONEY_COLUMNS = ['billed', 'received', 'rejected'] as const;
+export type MoneyColumn = (typeof MONEY_COLUMNS)[number];
+
+interface BarProps {
+  value: number;
+  maxValue: number;
+  color: string;
+}
 
 interface FiguresRowProps {
   title: string;
   subtitle?: string;
   figures: Figures;
-  onSelect: (figure: (typeof COLUMNS)[number]) => void;
+  /** Compares one of the row's figures with the largest in its table. */
+  bar?: BarProps;
+  onSelect: (figure: MoneyColumn) => void;
   /** Handles a press on the name, which otherwise selects the row's main figure. */
   onPress?: () => void;
 }
+
+const Bar = ({value, maxValue, color}: BarProps) => (
+  <View aria-hidden style={styles.track}>
+    {value > 0 && (
+      <View
+        style={[
+          styles.bar,
+          {width: `${(100 * value) / maxValue}%`, backgroundColor: color},
+        ]}
+      />
+    )}
+  </View>
+);
 
 /** A report row: a name and its rate, above billed, received and rejected. Each figure is a button. */
 export const FiguresRow = ({
   title,
   subtitle,
   figures,
+  bar,
   onSelect,
   onPress,
 }: FiguresRowProps) => {
   const {t} = useTranslation();
+  const {formatAmount, formatMoney} = useFormat();
+  // Three columns fit a narrow screen only without the currency symbol.
+  const formatFigure = useIsCompact() ? formatAmount : formatMoney;
   const mainFigure = figures.rejectionRate === null ? 'received' : 'billed';
   return (
     <View role="group" aria-label={title} style={styles.row}>
@@ -40,8 +67,9 @@ export const FiguresRow = ({
         </View>
         <RateBadge rate={figures.rejectionRate} />
       </Touchable>
+      {bar && <Bar {...bar} />}
       <View style={layout.wrappingRow}>
-        {COLUMNS.map(figure => (
+        {MONEY_COLUMNS.map(figure => (
           <Touchable
             key={figure}
             onPress={() => onSelect(figure)}
@@ -49,7 +77,7 @@ export const FiguresRow = ({
             <AppText variant="caption" align="right">
               {t(`figures.${figure}`)}
             </AppText>
-            <MoneyText variant="body" amount={figures[figure]} />
+            <AppText align="right">{formatFigure(figures[figure])}</AppText>
           </Touchable>
         ))}
       </View>
@@ -60,5 +88,12 @@ export const FiguresRow = ({
 const styles = StyleSheet.create({
   row: {paddingBottom: spacing.xs},
   heading: {minHeight: sizes.touchTarget, paddingVertical: spacing.sm},
+  track: {
+    height: 4,
+    marginBottom: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+  bar: {flex: 1, minWidth: 4, borderRadius: radii.pill},
   cell: {flexGrow: 1, minWidth: '30%', minHeight: sizes.touchTarget},
 });

@@ -1,14 +1,27 @@
 import type {
   AgreementFigures,
+  DoctorFigures,
+  ProcedureFigures,
   Report,
   ReportQuery,
 } from '../../domain/api/reports';
 import {api} from './api';
 
-export const {useGetAgreementReportQuery} = api.injectEndpoints({
+export const REPORT_GROUPINGS = ['agreement', 'procedure', 'doctor'] as const;
+export type ReportGrouping = (typeof REPORT_GROUPINGS)[number];
+
+export type GroupFigures = AgreementFigures | ProcedureFigures | DoctorFigures;
+
+export const {useGetReportQuery} = api.injectEndpoints({
   endpoints: build => ({
-    getAgreementReport: build.query<Report<AgreementFigures>, ReportQuery>({
-      query: params => ({url: '/reports/by-agreement', params}),
+    getReport: build.query<
+      Report<GroupFigures>,
+      ReportQuery & {grouping: ReportGrouping}
+    >({
+      query: ({grouping, ...params}) => ({
+        url: `/reports/by-${grouping}`,
+        params,
+      }),
       providesTags: ['Ledger'],
     }),
   }),
