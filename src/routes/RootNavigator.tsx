@@ -1,6 +1,8 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {OverlayProvider} from '../components/overlay/OverlayProvider';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {MembershipSync} from '../screens/organizations/MembershipSync';
+import {useAccessLossToast} from '../screens/organizations/useAccessLossToast';
 import {useAppSelector} from '../shared/redux/hooks';
 import {
   selectOrganization,
@@ -35,12 +37,14 @@ export const RootNavigator = () => {
   const organization = useAppSelector(selectOrganization);
   // A new key discards every screen's state when the user or the organization changes.
   const sessionKey = useAppSelector(selectSessionKey);
+  useAccessLossToast();
 
   return (
     <NavigationContainer
       key={sessionKey}
       theme={NAVIGATION_THEME}
       onReady={hideSplash}>
+      {user && <MembershipSync />}
       <OverlayProvider>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {organization && (

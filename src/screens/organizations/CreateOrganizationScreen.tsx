@@ -1,23 +1,27 @@
-import Hospital from 'lucide-react-native/icons/hospital';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {organizationSchema} from '../../../domain/api/organizations';
+import {
+  DEFAULT_CURRENCY,
+  organizationSchema,
+} from '../../../domain/api/organizations';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FormError} from '../../components/form/FormError';
-import {TextField} from '../../components/form/TextField';
-import {IconBadge} from '../../components/IconBadge';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {useCreateOrganizationMutation} from '../../network/organizationsApi';
 import {useAppNavigation} from '../../routes/stack';
 import {useSchemaForm} from '../../shared/hooks/useSchemaForm';
+import {useUnsavedChangesGuard} from '../../shared/hooks/useUnsavedChangesGuard';
 import {useAppDispatch} from '../../shared/redux/hooks';
 import {organizationSelected} from '../../shared/redux/sessionSlice';
 import {colors} from '../../styles/theme';
-import {SignedInCard} from './SignedInCard';
+import {AccountCard} from '../more/AccountCard';
+import {JoinCard} from './JoinCard';
+import {OrganizationFields} from './OrganizationFields';
+import {getDeviceTimeZone} from './useRegionalLabels';
 
 export const CreateOrganizationScreen = () => {
   const {t} = useTranslation();
@@ -25,17 +29,20 @@ export const CreateOrganizationScreen = () => {
   const isRoot = !useAppNavigation().canGoBack();
   const [createOrganization] = useCreateOrganizationMutation();
   const [id] = useState(() => createUuid());
-  const {control, createSubmitHandler} = useSchemaForm(organizationSchema, {
-    name: '',
-    taxId: '',
-  });
+  const {control, formState, createSubmitHandler} = useSchemaForm(
+    organizationSchema,
+    {
+      name: '',
+      taxId: '',
+      currency: DEFAULT_CURRENCY,
+      timeZone: getDeviceTimeZone(),
+    },
+  );
+  useUnsavedChangesGuard(formState.isDirty);
 
   const handleSubmit = createSubmitHandler(async values => {
-    const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
     dispatch(
-      organizationSelected(
-        await createOrganization({...values, id, timeZone}).unwrap(),
-      ),
+      organizationSelected(await createOrganization({...values, id}).unwrap()),
     );
   });
 
@@ -48,26 +55,14 @@ export const CreateOrganizationScreen = () => {
   return (
     <Screen title={t('organizations.create')} isRoot={isRoot} footer={footer}>
       <ScrollContent>
-        <Card>
-          <IconBadge icon={Hospital} size={48} />
+        <JoinCard />
+        <Card title={t('organizations.new')}>
           <AppText color={colors.textSecondary}>
             {t('organizations.introduction')}
           </AppText>
-          <TextField
-            control={control}
-            name="name"
-            label={t('organizations.name')}
-            autoCapitalize="words"
-          />
-          <TextField
-            control={control}
-            name="taxId"
-            label={t('common.taxId')}
-            hint={t('common.taxIdHint')}
-            autoCapitalize="characters"
-          />
+          <OrganizationFields control={control} />
         </Card>
-        {isRoot && <SignedInCard />}
+        {isRoot && <AccountCard />}
       </ScrollContent>
     </Screen>
   );

@@ -17,8 +17,9 @@ import {
   selectOrganization,
 } from '../../shared/redux/sessionSlice';
 import {ROUTES} from '../../shared/utils/routes';
+import {AccountCard} from '../more/AccountCard';
 import {CreateOrganizationScreen} from './CreateOrganizationScreen';
-import {SignedInCard} from './SignedInCard';
+import {JoinCard} from './JoinCard';
 
 export const OrganizationsScreen = ({
   navigation,
@@ -26,7 +27,9 @@ export const OrganizationsScreen = ({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const currentOrganization = useAppSelector(selectOrganization);
-  const query = useListOrganizationsQuery();
+  const query = useListOrganizationsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
 
   if (query.currentData?.length === 0) {
     return <CreateOrganizationScreen />;
@@ -72,7 +75,8 @@ export const OrganizationsScreen = ({
             <Card>
               <RowGroup fillsCard>{organizations.map(renderRow)}</RowGroup>
             </Card>
-            {!currentOrganization && <SignedInCard />}
+            <JoinCard />
+            {!currentOrganization && <AccountCard />}
           </>
         )}
       </QueryContent>
