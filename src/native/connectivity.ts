@@ -1,14 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import type {ConnectivityService} from '../shared/services/connectivity.service';
 
-export const createConnectivityService = (
-  apiUrl: string,
-): ConnectivityService => {
-  // The default reachability probe contacts Google.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.status === 200,
-  });
+export const createConnectivityService = (): ConnectivityService => {
+  // The reachability probe contacts Google, and only `isConnected` is used.
+  NetInfo.configure({reachabilityShouldRun: () => false});
   return {
     // `isConnected` is null while the state is unknown.
     subscribe: listener =>

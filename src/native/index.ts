@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Platform} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import type {Services} from '../shared/services';
@@ -20,11 +21,13 @@ export const createNativeServices = (): Services => {
   const apiUrl = getRequiredSetting('API_URL').replace(/\/$/, '');
   return {
     apiUrl,
-    connectivity: createConnectivityService(apiUrl),
+    connectivity: createConnectivityService(),
     documents: documentService,
     google: createGoogleService(
       getRequiredSetting('GOOGLE_WEB_CLIENT_ID'),
-      Config.GOOGLE_IOS_CLIENT_ID,
+      Platform.OS === 'ios'
+        ? getRequiredSetting('GOOGLE_IOS_CLIENT_ID')
+        : undefined,
     ),
     sharing: sharingService,
     storage: createAsyncStorage('guiara'),
