@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {useErrorMessage} from '../shared/hooks/useErrorMessage';
 import {useToast} from './overlay/ToastProvider';
 
-/** Ignores presses while `onPress`'s promise is pending, and shows a toast when it rejects. */
+/** Ignores presses while `onPress`'s promise is pending, and shows a toast when it throws or rejects. */
 export const useAsyncPress = (onPress: () => unknown) => {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -14,14 +14,13 @@ export const useAsyncPress = (onPress: () => unknown) => {
     if (isPending.current) {
       return;
     }
-    const result = onPress();
-    if (!(result instanceof Promise)) {
-      return;
-    }
-    isPending.current = true;
-    setIsBusy(true);
     try {
-      await result;
+      const result = onPress();
+      if (result instanceof Promise) {
+        isPending.current = true;
+        setIsBusy(true);
+        await result;
+      }
     } catch (error) {
       showToast(getErrorMessage(error), 'error');
     } finally {

@@ -36,7 +36,11 @@ export const Screen = ({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the footer's safe-area padding.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={styles.screen}>
       <FocusedStatusBar barStyle="dark-content" />
       <View style={[styles.header, {paddingTop: insets.top}]}>
         <View

@@ -1,4 +1,5 @@
 import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 
@@ -6,23 +7,26 @@ import {spacing} from '../../styles/theme';
 export const ScrollContent = ({
   contentContainerStyle,
   ...props
-}: ScrollViewProps) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    {...props}
-    contentContainerStyle={[
-      layout.column,
-      styles.content,
-      contentContainerStyle,
-    ]}
-  />
-);
+}: ScrollViewProps) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[
+        layout.column,
+        styles.content,
+        {paddingBottom: insets.bottom + spacing.xl},
+        contentContainerStyle,
+      ]}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: 40,
   },
 });

@@ -48,6 +48,8 @@ export const Sheet = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the sheet's safe-area padding.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, {paddingTop: insets.top + spacing.xl}]}>
       <Backdrop onDismiss={onClose} />
       <Animated.View

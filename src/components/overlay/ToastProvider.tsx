@@ -1,7 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createRequiredContext} from '../../shared/utils/createRequiredContext';
 import {layout} from '../../styles/layout';
@@ -47,39 +52,43 @@ export const ToastProvider = ({children}: {children: ReactNode}) => {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <View
-          role="status"
-          style={[
-            layout.row,
-            styles.toast,
-            {
-              bottom: insets.bottom + BOTTOM_OFFSET,
-              backgroundColor: toast.backgroundColor,
-            },
-          ]}>
-          <toast.Icon size={18} color={colors.onAction} />
-          <AppText
-            variant="label"
-            color={colors.onAction}
-            style={layout.shrink}>
-            {toast.message}
-          </AppText>
-        </View>
-      )}
+      {/* Always mounted: it learns the keyboard's height only from keyboard events. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, styles.container]}>
+        {toast && (
+          <View
+            role="status"
+            style={[
+              layout.row,
+              styles.toast,
+              {
+                marginBottom: insets.bottom + BOTTOM_OFFSET,
+                backgroundColor: toast.backgroundColor,
+              },
+            ]}>
+            <toast.Icon size={18} color={colors.onAction} />
+            <AppText
+              variant="label"
+              color={colors.onAction}
+              style={layout.shrink}>
+              {toast.message}
+            </AppText>
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 };
 
 const styles = StyleSheet.create({
+  container: {justifyContent: 'flex-end', pointerEvents: 'none'},
   toast: {
-    position: 'absolute',
     alignSelf: 'center',
     maxWidth: '90%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     boxShadow: shadows.raised,
-    pointerEvents: 'none',
   },
 });
