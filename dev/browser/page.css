@@ -68,3 +68,13 @@ dialog button::first-line {
   font: 16px/22px Roboto-Medium;
   color: #2b2b2b;
 }
+
+video {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+video[data-torch='true'] {
+  filter: brightness(1.3);
+}

@@ -6,6 +6,7 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import type {DocumentService} from '../shared/services/documents.service';
+import {toFilePath} from './fileUri';
 
 const COPY_FILE_NAME = 'statement.csv';
 
@@ -18,7 +19,7 @@ const readDocumentAsBase64 = async (uri: string): Promise<string> => {
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
+  const path = toFilePath(copy.localUri);
   try {
     return await readFile(path, 'base64');
   } finally {

@@ -1,11 +1,13 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import type {Services} from '../shared/services';
+import {cameraService} from './camera';
 import {createConnectivityService} from './connectivity';
 import {documentService} from './documents';
 import {createGoogleService} from './google';
+import {photoService} from './photos';
 import {sharingService} from './sharing';
 import {keychainTokenStore} from './tokenStore';
 
@@ -21,6 +23,7 @@ export const createNativeServices = (): Services => {
   const apiUrl = getRequiredSetting('API_URL').replace(/\/$/, '');
   return {
     apiUrl,
+    camera: cameraService,
     connectivity: createConnectivityService(),
     documents: documentService,
     google: createGoogleService(
@@ -29,9 +32,11 @@ export const createNativeServices = (): Services => {
         ? getRequiredSetting('GOOGLE_IOS_CLIENT_ID')
         : undefined,
     ),
+    photos: photoService,
     sharing: sharingService,
     storage: createAsyncStorage('guiara'),
     tokenStore: keychainTokenStore,
     hideSplash: () => BootSplash.hide({fade: true}),
+    openSettings: () => Linking.openSettings(),
   };
 };
