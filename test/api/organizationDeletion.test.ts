@@ -54,7 +54,7 @@ const readOrganizationTables = () => ({
   sessions: [],
 });
 
-test('every table but users and sessions cascades from organizations', () => {
+test('every table of organization data cascades from organizations', () => {
   const cascadingTables = server.dependencies.database.runRead(db =>
     db.getRows(`
       WITH RECURSIVE cascading (name) AS (
@@ -65,7 +65,12 @@ test('every table but users and sessions cascades from organizations', () => {
       SELECT name FROM cascading`),
   );
   expect(new Set(Object.keys(readAllTables(server)))).toEqual(
-    new Set(['users', 'sessions', ...cascadingTables.map(({name}) => name)]),
+    new Set([
+      'users',
+      'sessions',
+      'pendingPurges',
+      ...cascadingTables.map(({name}) => name),
+    ]),
   );
 });
 

@@ -8,6 +8,8 @@ import {migrateDatabase} from './migrate';
 
 export const DATABASE_FILE_NAME = 'guiara.sqlite';
 
+const PURGE_CHECK_INTERVAL_MS = 20 * 60 * 1000;
+
 /** Every `run` method runs its operation in one transaction. Writes and jobs share one FIFO queue. */
 export interface Database {
   runRead<Result>(operation: (db: Connection) => Result): Result;
@@ -18,7 +20,7 @@ export interface Database {
     scope: Scope,
     input: JobInput<Name>,
   ): Promise<JobResult<Name>>;
-  /** Rewrites the search index, the database file and the WAL without deleted rows. Writes wait for it. */
+  /** Erases the bytes of deleted organizations, unless the database is too large to do so now. */
   purgeDeletedData(): Promise<void>;
   close(): Promise<void>;
 }
@@ -40,6 +42,16 @@ export const openDatabase = (
     maxThreads: 1,
   });
 
+  const purgeDeletedData = () =>
+    writeLock.runExclusive(() =>
+      workerPool.run(undefined, {name: 'purgeDeletedData'}),
+    );
+  // Completes a purge that was deferred, or interrupted by a crash.
+  const purgeTimer = setInterval(
+    () => purgeDeletedData().catch(process.emitWarning),
+    PURGE_CHECK_INTERVAL_MS,
+  ).unref();
+
   return {
     runRead: operation => db.sqlite.transaction(operation).deferred(db),
     runWrite: operation =>
@@ -56,11 +68,9 @@ export const openDatabase = (
         }
         return outcome.result;
       }),
-    purgeDeletedData: () =>
-      writeLock.runExclusive(() =>
-        workerPool.run(undefined, {name: 'purgeDeletedData'}),
-      ),
+    purgeDeletedData,
     close: async () => {
+      clearInterval(purgeTimer);
       await writeLock.waitForUnlock();
       await workerPool.destroy();
       db.sqlite.close();

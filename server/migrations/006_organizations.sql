@@ -11,3 +11,11 @@ CREATE TABLE invites (
   UNIQUE (orgId, uuid)
 ) STRICT;
 CREATE UNIQUE INDEX pendingInvitesByEmail ON invites (orgId, email) WHERE status = 'pending';
+
+-- Has rows while the database file may still hold the bytes of a deleted organization.
+CREATE TABLE pendingPurges (id INTEGER PRIMARY KEY) STRICT;
+
+CREATE TRIGGER requestPurge AFTER DELETE ON organizations
+BEGIN
+  INSERT INTO pendingPurges (id) VALUES (NULL);
+END;
