@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Figures} from '../../domain/api/reports';
+import {sumBy} from '../../domain/money';
 import {useFormat} from '../shared/hooks/useFormat';
 import {useIsCompact} from '../shared/hooks/useIsCompact';
 import {layout} from '../styles/layout';
@@ -11,6 +12,9 @@ import {Touchable} from './Touchable';
 
 export const MONEY_COLUMNS = ['billed', 'received', 'rejected'] as const;
 export type MoneyColumn = (typeof MONEY_COLUMNS)[number];
+
+/** The characters of money that fit side by side. Longer figures get a line each. */
+const MAX_LINE_LENGTH = {compact: 34, regular: 43};
 
 interface BarProps {
   value: number;
@@ -53,8 +57,15 @@ export const FiguresRow = ({
 }: FiguresRowProps) => {
   const {t} = useTranslation();
   const {formatAmount, formatMoney} = useFormat();
+  const isCompact = useIsCompact();
   // Three columns fit a narrow screen only without the currency symbol.
-  const formatFigure = useIsCompact() ? formatAmount : formatMoney;
+  const formatFigure = isCompact ? formatAmount : formatMoney;
+  const characterCount = sumBy(
+    MONEY_COLUMNS,
+    figure => formatFigure(figures[figure]).length,
+  );
+  const isStacked =
+    characterCount > MAX_LINE_LENGTH[isCompact ? 'compact' : 'regular'];
   const mainFigure = figures.rejectionRate === null ? 'received' : 'billed';
   return (
     <View role="group" aria-label={title} style={styles.row}>
@@ -73,7 +84,7 @@ export const FiguresRow = ({
           <Touchable
             key={figure}
             onPress={() => onSelect(figure)}
-            style={styles.cell}>
+            style={isStacked ? [layout.spacedRow, styles.line] : styles.cell}>
             <AppText variant="caption" align="right">
               {t(`figures.${figure}`)}
             </AppText>
@@ -95,5 +106,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   bar: {flex: 1, minWidth: 4, borderRadius: radii.pill},
+  line: {width: '100%', minHeight: sizes.touchTarget},
   cell: {flexGrow: 1, minWidth: '30%', minHeight: sizes.touchTarget},
 });

@@ -42,7 +42,9 @@ export const MoreScreen = () => {
               leading={<IconBadge icon={Gavel} tone="danger" />}
               title={t('entries.rejections')}
               subtitle={t('more.rejectionsSummary')}
-              onPress={() => navigate(ROUTES.Rejections, {filter: {}})}
+              onPress={() =>
+                navigate(ROUTES.Rejections, {filter: {state: 'pending'}})
+              }
             />
             <ListRow
               leading={<IconBadge icon={Banknote} tone="success" />}

@@ -65,7 +65,8 @@ export const OrganizationSettingsScreen = ({
   useEffect(() => reset(settings, {keepDirtyValues: true}), [reset, settings]);
 
   const handleSubmit = createSubmitHandler(async values => {
-    dispatch(organizationSelected(await updateOrganization(values).unwrap()));
+    const changes = hasGuides ? {...values, currency} : values;
+    dispatch(organizationSelected(await updateOrganization(changes).unwrap()));
     showToast(t('organizations.saved'));
     disableGuard();
     navigation.goBack();

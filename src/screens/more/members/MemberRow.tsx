@@ -16,7 +16,6 @@ import {
   useRemoveMemberMutation,
 } from '../../../network/membersApi';
 import {useIsCompact} from '../../../shared/hooks/useIsCompact';
-import {joinDetails} from '../../../shared/utils/joinDetails';
 
 interface MemberRowProps {
   member: Member;
@@ -89,7 +88,7 @@ export const MemberRow = ({
     <ListRow
       leading={<Avatar name={name} />}
       title={isCurrentUser ? t('members.currentUser', {name}) : name}
-      subtitle={isCompact ? joinDetails(roleLabel, email) : email}
+      subtitle={isCompact ? `${email}\n${roleLabel}` : email}
       trailing={
         !isCompact && (
           <Badge
