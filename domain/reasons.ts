@@ -1,4 +1,5 @@
 import {normalizeText} from './text';
+import {findTissCode} from './tissReasons';
 
 export interface Reason {
   reasonCode: string | null;
@@ -11,9 +12,11 @@ export const ROUNDING_REASON = 'Rounding';
 /** `reasonText` of the rejection that the user derives from a short payment. */
 export const SHORT_PAYMENT_REASON = 'Short payment';
 
-/** Returns the grouping key of a reason: its code, or else its normalized text. */
+/** Returns the grouping key of a reason: its code, shared by equivalent codes, or else its normalized text. */
 export const getReasonKey = ({reasonCode, reasonText}: Reason): string =>
-  reasonCode ? `code:${reasonCode}` : `text:${normalizeText(reasonText)}`;
+  reasonCode
+    ? `code:${findTissCode(reasonCode) ?? reasonCode}`
+    : `text:${normalizeText(reasonText)}`;
 
 export const getReasonCode = (reasonKey: string): string | null =>
   /^code:(.*)$/s.exec(reasonKey)?.[1] ?? null;

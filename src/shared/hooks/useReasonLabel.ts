@@ -4,11 +4,16 @@ import {
   SHORT_PAYMENT_REASON,
   type Reason,
 } from '../../../domain/reasons';
+import {findTissCode} from '../../../domain/tissReasons';
 
 /** Returns a function that gives a rejection reason's display text. */
 export const useReasonLabel = () => {
   const {t} = useTranslation();
   return ({reasonCode, reasonText}: Reason): string => {
+    const tissCode = findTissCode(reasonCode);
+    if (tissCode) {
+      return t(`reasons.tiss.${tissCode}`);
+    }
     if (reasonText === ROUNDING_REASON) {
       return t('reasons.rounding');
     }
