@@ -8,27 +8,29 @@ export const sumRejected = (lines: StatementLine[]): Cents =>
   sumBy(lines, line => line.rejectedAmount);
 
 /** Returns one guide's lines with the amounts that remain to post after the user's decisions. */
-export const getEffectiveLines = (lines: StatementLine[]): StatementLine[] => {
+export const getEffectiveLines = <Line extends StatementLine>(
+  lines: Line[],
+): Line[] => {
   const activeLines = lines.filter(line => !line.decision.ignored);
   // The user voids a reversed payment on the guide, so its negative lines must not be posted too.
   const reversesPayment = sumPaid(activeLines) < 0;
   return activeLines.map(line => {
-    if (line.decision.asRejected) {
-      return {
-        ...line,
-        paidAmount: 0,
-        rejectedAmount: line.paidAmount + line.rejectedAmount,
-      };
+    const {asRejected, paymentOnly} = line.decision;
+    const classifiedLine = asRejected
+      ? {
+          ...line,
+          paidAmount: 0,
+          rejectedAmount: line.paidAmount + line.rejectedAmount,
+        }
+      : line;
+    if (!paymentOnly) {
+      return classifiedLine;
     }
-    if (line.decision.paymentOnly) {
-      return {
-        ...line,
-        paidAmount: reversesPayment
-          ? Math.max(0, line.paidAmount)
-          : line.paidAmount,
-        rejectedAmount: 0,
-      };
-    }
-    return line;
+    const {paidAmount} = classifiedLine;
+    return {
+      ...line,
+      paidAmount: reversesPayment ? Math.max(0, paidAmount) : paidAmount,
+      rejectedAmount: 0,
+    };
   });
 };

@@ -1,6 +1,7 @@
-import {calculateTotals, excludeVoided, type Totals} from '../ledger/totals';
+import {calculateTotals, type Totals} from '../ledger/totals';
 import type {Ledger} from '../ledger/types';
 import type {Cents} from '../money';
+import {repeatsPostedAmount} from './duplicates';
 import {getEffectiveLines, sumPaid, sumRejected} from './effectiveLines';
 import {
   HOLDS,
@@ -19,9 +20,6 @@ export interface Evaluation {
 }
 
 const isWithinTolerance = (a: Cents, b: Cents) => Math.abs(a - b) <= TOLERANCE;
-
-const isWaived = (line: StatementLine, hold: Hold) =>
-  line.decision.waivedHolds?.includes(hold) ?? false;
 
 const findDifference = (
   totals: Totals,
@@ -45,26 +43,8 @@ const findDifference = (
   return accounted < totals.open ? 'short' : 'over';
 };
 
-const repeatsPostedAmount = (
-  ledger: Ledger,
-  lines: StatementLine[],
-): boolean => {
-  const isPaidByLines = (amount: Cents) =>
-    amount === sumPaid(lines) || lines.some(line => line.paidAmount === amount);
-  const isRejectedByLines = (amount: Cents) =>
-    amount === sumRejected(lines) ||
-    lines.some(line => line.rejectedAmount === amount);
-  return (
-    excludeVoided(ledger.payments).some(
-      payment =>
-        isPaidByLines(payment.amount) ||
-        payment.parts.some(part => isPaidByLines(part.amount)),
-    ) ||
-    excludeVoided(ledger.rejections).some(rejection =>
-      isRejectedByLines(rejection.amount),
-    )
-  );
-};
+const isUnclear = ({unclear, decision}: StatementLine) =>
+  unclear && !decision.asPaid && !decision.asRejected;
 
 const findHold = (
   ledger: Ledger,
@@ -73,20 +53,20 @@ const findHold = (
 ): Hold | null => {
   const paid = sumPaid(lines);
   const rejected = sumRejected(lines);
+  const submitsDraft =
+    totals.billed > 0 && lines.some(line => line.decision.submitsDraft);
   const applies: Record<Hold, boolean> = {
     notFound: false,
-    draft: ledger.submittedOn === null,
+    draft: ledger.submittedOn === null && !submitsDraft,
     reversal: paid < 0 || rejected < 0,
     duplicate: repeatsPostedAmount(ledger, lines),
     overCap: rejected > 0 && paid + rejected > totals.open + TOLERANCE,
-    overpaid: paid > totals.open + totals.wonUnpaid + TOLERANCE,
-    unclear: lines.some(line => line.unclear && !isWaived(line, 'unclear')),
+    overpaid:
+      paid > totals.open + totals.wonUnpaid + TOLERANCE &&
+      !lines.every(line => line.decision.allowsOverpayment),
+    unclear: lines.some(isUnclear),
   };
-  return (
-    HOLDS.find(
-      hold => applies[hold] && !lines.every(line => isWaived(line, hold)),
-    ) ?? null
-  );
+  return HOLDS.find(hold => applies[hold]) ?? null;
 };
 
 /** Evaluates all of one guide's lines together. `ledger` is null when they name no known guide. */
@@ -113,6 +93,6 @@ export const evaluateLines = (
         : paymentResult,
     ),
     difference,
-    hold: findHold(ledger, totals, effectiveLines),
+    hold: isIgnored ? null : findHold(ledger, totals, effectiveLines),
   };
 };

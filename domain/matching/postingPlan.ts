@@ -123,6 +123,19 @@ const calculateOpenAfter = (
   return calculateTotals(simulated).open;
 };
 
+/** Plans the rejection of the `amount` that stays open. A last cent is accepted as rounding. */
+export const planRemainder = (
+  amount: Cents,
+  rejectedOn: IsoDate,
+): PlannedRejection => ({
+  amount,
+  rejectedOn,
+  procedureCode: null,
+  reasonCode: null,
+  reasonText: amount === TOLERANCE ? ROUNDING_REASON : SHORT_PAYMENT_REASON,
+  accepted: amount === TOLERANCE,
+});
+
 /** Plans what one guide's lines post. The lines must have no hold. */
 export const planPosting = (
   ledger: Ledger,
@@ -146,16 +159,9 @@ export const planPosting = (
     openAfter === TOLERANCE && rejections.length + payments.length > 0;
   const rejectsRest =
     openAfter > 0 && lines.some(line => line.decision.rejectRest);
-  if (!isRounding && !rejectsRest) {
-    return {rejections, payments, remainder: null};
-  }
-  const remainder = {
-    amount: openAfter,
-    rejectedOn: payments.at(-1)?.paidOn ?? batchDate,
-    procedureCode: null,
-    reasonCode: null,
-    reasonText: isRounding ? ROUNDING_REASON : SHORT_PAYMENT_REASON,
-    accepted: isRounding,
-  };
+  const remainder =
+    isRounding || rejectsRest
+      ? planRemainder(openAfter, payments.at(-1)?.paidOn ?? batchDate)
+      : null;
   return {rejections, payments, remainder};
 };

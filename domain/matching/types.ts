@@ -21,6 +21,22 @@ export const HOLDS = [
 ] as const;
 export type Hold = (typeof HOLDS)[number];
 
+/** What the user can decide about: each hold, and a short payment. */
+export const DECISION_KINDS = [...HOLDS, 'short'] as const;
+export type DecisionKind = (typeof DECISION_KINDS)[number];
+
+export const DECISION_ACTIONS = [
+  'ignore',
+  'link',
+  'submit',
+  'post',
+  'postPaymentOnly',
+  'postAsRejected',
+  'rejectRest',
+  'reset',
+] as const;
+export type DecisionAction = (typeof DECISION_ACTIONS)[number];
+
 /** Why a guide's lines do not equal its open amount. */
 export type Difference = 'short' | 'over' | 'nothingPaid' | 'paysWonDispute';
 
@@ -30,14 +46,23 @@ export const TOLERANCE: Cents = 1;
 /** The user's accumulated decisions about one line. */
 export interface LineDecision {
   ignored?: boolean;
-  /** Holds that the user chose to post through. Waiving `draft` submits the guide. */
-  waivedHolds?: Hold[];
+  /** The user chose the line's guide, so its printed number is not looked up. */
+  linked?: boolean;
+  /** Submit the draft guide before posting. */
+  submitsDraft?: boolean;
+  /** The line repeats none of the guide's first `reviewedEntryCount` entries. Later ones are still checked. */
+  reviewedEntryCount?: number;
+  allowsOverpayment?: boolean;
+  /** The amount in the paid column of an unclear line is a payment. */
+  asPaid?: boolean;
   /** Post the paid amount and drop the rejected amount. */
   paymentOnly?: boolean;
   /** The amount in the paid column is a rejection. */
   asRejected?: boolean;
   /** Reject whatever stays open on the guide after posting. */
   rejectRest?: boolean;
+  /** What a decision on the guide's other lines meant for this one. Requesting it again is a no-op. */
+  impliedAction?: DecisionAction;
 }
 
 export interface StatementLine {

@@ -88,7 +88,7 @@ describe('evaluateLines on a 250.00 guide', () => {
   });
 
   test('checks the later holds after one is waived', () => {
-    const line = buildLine(25_000, 0, {decision: {waivedHolds: ['duplicate']}});
+    const line = buildLine(25_000, 0, {decision: {reviewedEntryCount: 1}});
     expect(
       evaluateLines(buildLedger([buildPayment(25_000)]), [line]).hold,
     ).toBe('overpaid');

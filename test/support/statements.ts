@@ -31,3 +31,15 @@ export const runStatement = async (clinic, content, fields = {}) => {
   const {id, columnMap} = await uploadStatement(clinic, content, fields);
   return clinic.api.post(`/imports/${id}/run`, {columnMap});
 };
+
+export const listLines = async ({api}, batch) =>
+  (await api.get(`/imports/${batch.id}/lines`, {limit: 200})).items;
+
+/** Builds a file from `rows`, each written as "guide;paid;rejected". */
+export const buildStatement = (...rows) =>
+  ['Guia;Valor Pago;Valor Glosa', ...rows].join('\n');
+
+export const applyStatement = async (clinic, content) => {
+  const {id} = await runStatement(clinic, content);
+  return clinic.api.post(`/imports/${id}/apply`);
+};

@@ -1,104 +1,59 @@
 import type {ApplyInput, Batch} from '../../../domain/api/statements';
-import {AppError} from '../../../domain/errors';
 import {assertNotFuture} from '../../../domain/ledger/assertions';
-import {
-  planPosting,
-  type PostingPlan,
-} from '../../../domain/matching/postingPlan';
-import type {Hold, LineResult} from '../../../domain/matching/types';
 import type {Connection} from '../database/connection';
-import {postPayment, postRejection} from '../ledger/entries';
-import {changeLedgers} from '../ledger/saveLedger';
-import type {StoredLedger} from '../ledger/types';
 import type {Scope} from '../scope';
-import {getPreviewBatch, readBatch} from './batches';
-import {evaluateBatch, type LineGroup} from './evaluateBatch';
-import type {ParsedLine} from './reader/readLines';
+import {
+  assertFileNotApplied,
+  getPreviewBatch,
+  readBatch,
+  requireEvaluated,
+  type BatchInput,
+} from './batches';
+import {evaluateGroups, listOutcomes} from './evaluateGroups';
+import {postGroups} from './postGroups';
+import {
+  loadLines,
+  saveOutcomes,
+  type LineOutcome,
+  type StoredLine,
+} from './storedLines';
+import {saveSummary} from './summary';
 
-interface StoredLine extends ParsedLine {
-  matchGuideId: number | null;
-  result: LineResult;
-  hold: Hold | null;
-}
+const differsFromReview = ([line, outcome]: [StoredLine, LineOutcome]) =>
+  !line.decision.ignored &&
+  (line.matchGuideId !== outcome.matchGuideId ||
+    line.result !== outcome.result ||
+    line.hold !== outcome.hold ||
+    (line.decision.rejectRest && line.openAmount !== outcome.openAmount));
 
-const loadLines = (db: Connection, batchId: number): StoredLine[] =>
-  db
-    .getRows<
-      Omit<StoredLine, 'unclear' | 'decision'> & {
-        unclear: number;
-        decision: string;
-      }
-    >('SELECT * FROM importLines WHERE batchId = @batchId ORDER BY id', {
-      batchId,
-    })
-    .map(row => ({
-      ...row,
-      unclear: row.unclear === 1,
-      decision: JSON.parse(row.decision),
-    }));
-
-const differsFromRun = ({
-  ledger,
-  lines,
-  results,
-  hold,
-}: LineGroup<StoredLine>) =>
-  lines.some(
-    (line, index) =>
-      line.matchGuideId !== (ledger?.guideId ?? null) ||
-      line.result !== results[index] ||
-      line.hold !== hold,
-  );
-
-const postPlan = (
-  db: Connection,
-  scope: Scope,
-  ledger: StoredLedger,
-  plan: PostingPlan,
-  importBatchId: number,
-) => {
-  plan.rejections.forEach(rejection =>
-    postRejection(db, scope, ledger, {...rejection, importBatchId}),
-  );
-  plan.payments.forEach(payment =>
-    postPayment(db, scope, ledger, {...payment, importBatchId}),
-  );
-  if (plan.remainder) {
-    postRejection(db, scope, ledger, {...plan.remainder, importBatchId});
-  }
-};
-
+/**
+ * Posts a batch's lines that have no hold. When a result differs from the one that the user reviewed,
+ * it posts nothing, saves the new results and returns the batch still in preview.
+ */
 export const applyBatch = (
   db: Connection,
   scope: Scope,
-  input: ApplyInput & {batchUuid: string},
+  input: BatchInput<ApplyInput>,
 ): Batch => {
-  const batch = getPreviewBatch(db, scope, input.batchUuid);
-  if (batch.paidOn === null) {
-    throw new AppError('batch_not_run');
-  }
-  const paidOn = input.paidOn ?? batch.paidOn;
-  assertNotFuture('paidOn', paidOn, scope.today);
+  const batch = requireEvaluated(getPreviewBatch(db, scope, input.batchUuid));
+  assertFileNotApplied(db, batch);
+  batch.paidOn = input.paidOn ?? batch.paidOn;
+  assertNotFuture('paidOn', batch.paidOn, scope.today);
 
-  const groups = evaluateBatch(db, batch.agreementId, loadLines(db, batch.id));
-  if (groups.some(differsFromRun)) {
-    throw new AppError('batch_changed');
-  }
-  const postings = groups.flatMap(({ledger, lines, hold}) =>
-    ledger && hold === null
-      ? [{ledger, plan: planPosting(ledger, lines, paidOn)}]
-      : [],
-  );
-  changeLedgers(
+  const groups = evaluateGroups(
     db,
-    scope,
-    postings.map(({ledger}) => ledger),
-    (ledger, index) =>
-      postPlan(db, scope, ledger, postings[index].plan, batch.id),
+    batch,
+    loadLines(db, 'settled = 0', {batchId: batch.id}),
   );
-  db.runStatement(
-    "UPDATE importBatches SET status = 'applied', paidOn = @paidOn, appliedBy = @userId, appliedAt = @now WHERE id = @id",
-    {...scope, id: batch.id, paidOn},
-  );
+  const outcomes = listOutcomes(groups);
+  saveOutcomes(db, outcomes);
+  if (!outcomes.some(differsFromReview)) {
+    postGroups(db, scope, batch, groups);
+    db.runStatement(
+      "UPDATE importBatches SET status = 'applied', paidOn = @paidOn, appliedBy = @userId, appliedAt = @now WHERE id = @id",
+      {...scope, ...batch},
+    );
+  }
+  saveSummary(db, batch.id);
   return readBatch(db, scope, batch.uuid);
 };

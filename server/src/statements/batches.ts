@@ -1,22 +1,24 @@
-import type {Page, PageQuery} from '../../../domain/api/common';
+import type {PageWithTotal} from '../../../domain/api/common';
 import type {
   Batch,
-  BatchLine,
+  BatchListQuery,
   BatchStatus,
-  LineListQuery,
+  BatchSummary,
 } from '../../../domain/api/statements';
 import type {IsoDate} from '../../../domain/dates';
 import {AppError} from '../../../domain/errors';
-import type {LineResult} from '../../../domain/matching/types';
-import {sumBy, toMoney, type Cents} from '../../../domain/money';
 import type {Connection} from '../database/connection';
 import {createPage, decodeCursor} from '../database/pagination';
 import {getRecord} from '../database/records';
+import {toListTotal} from '../lists/totals';
+import {resolveFilter} from '../rollups/dimensions';
 import type {Scope} from '../scope';
+import {sumBatchHeldLines, sumHeldLines} from './statistics';
 
 export interface BatchRow {
   id: number;
   uuid: string;
+  orgId: number;
   agreementId: number;
   fileName: string;
   fileHash: string;
@@ -24,16 +26,28 @@ export interface BatchRow {
   columns: string;
   columnMap: string;
   preview: string;
+  summary: string;
   paidOn: IsoDate | null;
-  createdAt: string;
 }
 
-type LineRow = Omit<BatchLine, 'id' | 'paidAmount' | 'rejectedAmount'> & {
-  id: number;
-  uuid: string;
-  paidAmount: Cents;
-  rejectedAmount: Cents;
-};
+/** A batch that has been run. */
+export type EvaluatedBatch = BatchRow & {paidOn: IsoDate};
+
+/** The input of a job on one batch. */
+export type BatchInput<Input = unknown> = Input & {batchUuid: string};
+
+type BatchReferences = Pick<
+  Batch,
+  | 'agreementId'
+  | 'agreementName'
+  | 'createdAt'
+  | 'createdBy'
+  | 'createdByName'
+  | 'appliedAt'
+  | 'appliedByName'
+  | 'discardedAt'
+  | 'discardedByName'
+>;
 
 export const assertFileNotApplied = (
   db: Connection,
@@ -48,59 +62,66 @@ export const assertFileNotApplied = (
   }
 };
 
+export const getBatch = (
+  db: Connection,
+  scope: Scope,
+  batchUuid: string,
+): BatchRow => getRecord<BatchRow>(db, scope, 'importBatches', batchUuid);
+
 export const getPreviewBatch = (
   db: Connection,
   scope: Scope,
   batchUuid: string,
 ): BatchRow => {
-  const batch = getRecord<BatchRow>(db, scope, 'importBatches', batchUuid);
+  const batch = getBatch(db, scope, batchUuid);
   if (batch.status !== 'preview') {
     throw new AppError('batch_not_preview');
   }
-  assertFileNotApplied(db, batch);
   return batch;
 };
 
-const toBatch = (db: Connection, batch: BatchRow): Batch => {
-  const agreement = db.getRow<{uuid: string; payerName: string}>(
-    'SELECT uuid, payerName FROM agreements WHERE id = @agreementId',
+/** Throws unless `batch` has been run and is not discarded. */
+export const requireEvaluated = (batch: BatchRow): EvaluatedBatch => {
+  if (batch.status === 'discarded') {
+    throw new AppError('batch_discarded');
+  }
+  if (batch.paidOn === null) {
+    throw new AppError('batch_not_run');
+  }
+  return {...batch, paidOn: batch.paidOn};
+};
+
+const toBatch = (
+  db: Connection,
+  batch: BatchRow,
+  companyId: number | null,
+): Batch => {
+  const {savedMap, ...references} = db.getRow<
+    BatchReferences & {savedMap: string | null}
+  >(
+    `SELECT a.uuid AS agreementId, a.payerName AS agreementName, a.columnMap AS savedMap,
+       b.createdAt, creator.subject AS createdBy, creator.name AS createdByName,
+       b.appliedAt, (SELECT name FROM users WHERE id = b.appliedBy) AS appliedByName,
+       b.discardedAt, (SELECT name FROM users WHERE id = b.discardedBy) AS discardedByName
+     FROM importBatches b
+     JOIN agreements a ON a.id = b.agreementId
+     JOIN users creator ON creator.id = b.createdBy
+     WHERE b.id = @id`,
     batch,
   );
-  const groups = db.getRows<{
-    result: LineResult;
-    count: number;
-    heldCount: number;
-    paid: Cents;
-    rejected: Cents;
-  }>(
-    `SELECT result, count(*) AS count, count(hold) AS heldCount, sum(paidAmount) AS paid, sum(rejectedAmount) AS rejected
-     FROM importLines WHERE batchId = @id GROUP BY result`,
-    batch,
-  );
+  const summary: BatchSummary = JSON.parse(batch.summary);
   return {
     id: batch.uuid,
-    agreementId: agreement.uuid,
-    agreementName: agreement.payerName,
     fileName: batch.fileName,
     status: batch.status,
-    createdAt: batch.createdAt,
+    paidOn: batch.paidOn,
+    ...references,
     columns: JSON.parse(batch.columns),
     columnMap: JSON.parse(batch.columnMap),
+    isMappingSaved: savedMap !== null,
     preview: JSON.parse(batch.preview),
-    paidOn: batch.paidOn,
-    rowCount: sumBy(groups, group => group.count),
-    heldCount: sumBy(groups, group => group.heldCount),
-    counts: {
-      matched: 0,
-      differs: 0,
-      rejected: 0,
-      notFound: 0,
-      ...Object.fromEntries(groups.map(group => [group.result, group.count])),
-    },
-    totals: {
-      paid: toMoney(sumBy(groups, group => group.paid)),
-      rejected: toMoney(sumBy(groups, group => group.rejected)),
-    },
+    ...summary,
+    held: toListTotal(sumBatchHeldLines(db, batch.id, companyId)),
   };
 };
 
@@ -108,48 +129,35 @@ export const readBatch = (
   db: Connection,
   scope: Scope,
   batchUuid: string,
-): Batch =>
-  toBatch(db, getRecord<BatchRow>(db, scope, 'importBatches', batchUuid));
+): Batch => toBatch(db, getBatch(db, scope, batchUuid), null);
 
+/** Lists batches, newest first. `total` is that of the lines which applied batches still hold. */
 export const listBatches = (
   db: Connection,
-  {orgId}: Scope,
-  {limit, cursor}: PageQuery,
-): Page<Batch> => {
+  scope: Scope,
+  query: BatchListQuery,
+): PageWithTotal<Batch> => {
+  const {status = null, limit, cursor} = query;
+  const filter = resolveFilter(db, scope, query);
   const rows = db.getRows<BatchRow>(
-    'SELECT * FROM importBatches WHERE orgId = @orgId AND id < @beforeId ORDER BY id DESC LIMIT @limit + 1',
+    `SELECT * FROM importBatches b
+     WHERE orgId = @orgId AND id < @beforeId
+       AND (@agreementId IS NULL OR agreementId = @agreementId)
+       AND (@companyId IS NULL OR EXISTS (
+         SELECT 1 FROM importLines WHERE companyId = @companyId AND batchId = b.id))
+       AND (@status IS NULL OR status = @status OR (@status = 'held' AND status = 'applied' AND EXISTS (
+         SELECT 1 FROM importLines INDEXED BY heldImportLines
+         WHERE batchId = b.id AND hold IS NOT NULL AND (@companyId IS NULL OR companyId = @companyId))))
+     ORDER BY id DESC LIMIT @limit + 1`,
     {
-      orgId,
+      ...filter,
+      status,
       limit,
       beforeId: decodeCursor(cursor)?.id ?? Number.MAX_SAFE_INTEGER,
     },
   );
-  return createPage(rows, limit, row => toBatch(db, row));
-};
-
-export const listLines = (
-  db: Connection,
-  scope: Scope,
-  batchUuid: string,
-  {result, limit, cursor}: LineListQuery,
-): Page<BatchLine> => {
-  const rows = db.getRows<LineRow>(
-    `SELECT l.id, l.uuid, l.guideNumber, coalesce(g.patientName, l.patientName) AS patientName, l.procedureCode,
-       l.paidAmount, l.rejectedAmount, l.reasonCode, l.reasonText, g.uuid AS matchGuideId, l.result, l.difference, l.hold
-     FROM importLines l LEFT JOIN guides g ON g.id = l.matchGuideId
-     WHERE l.batchId = @batchId AND l.id > @afterId AND (@result IS NULL OR l.result = @result)
-     ORDER BY l.id LIMIT @limit + 1`,
-    {
-      batchId: getRecord(db, scope, 'importBatches', batchUuid).id,
-      result: result ?? null,
-      limit,
-      afterId: decodeCursor(cursor)?.id ?? 0,
-    },
-  );
-  return createPage(rows, limit, ({uuid, ...row}) => ({
-    ...row,
-    id: uuid,
-    paidAmount: toMoney(row.paidAmount),
-    rejectedAmount: toMoney(row.rejectedAmount),
-  }));
+  return {
+    ...createPage(rows, limit, row => toBatch(db, row, filter.companyId)),
+    total: toListTotal(sumHeldLines(db, filter)),
+  };
 };

@@ -1,71 +1,61 @@
-import {v7 as createUuid} from 'uuid';
 import type {Batch, RunInput} from '../../../domain/api/statements';
 import {assertNotFuture} from '../../../domain/ledger/assertions';
 import type {Connection} from '../database/connection';
 import type {Scope} from '../scope';
-import {getPreviewBatch, readBatch} from './batches';
-import {evaluateBatch} from './evaluateBatch';
-import {readLines, type ParsedLine} from './reader/readLines';
-import {readTable} from './reader/table';
+import {
+  assertFileNotApplied,
+  getPreviewBatch,
+  readBatch,
+  type BatchInput,
+} from './batches';
+import {evaluateGroups, listOutcomes} from './evaluateGroups';
+import type {ParsedLine} from './reader/parseLines';
+import {readStatement} from './reader/readStatement';
+import {replaceSkippedRows} from './skippedRows';
+import {inheritSettings, loadTable, serializeLayout} from './statementFile';
+import {replaceLines} from './storedLines';
+import {saveSummary} from './summary';
 
+const findLatestDate = (lines: ParsedLine[]) =>
+  lines
+    .flatMap(line => line.paidOn ?? [])
+    .sort()
+    .at(-1);
+
+/** Reads and evaluates a batch's file, replacing any earlier lines, and saves the mapping on the agreement. */
 export const runBatch = (
   db: Connection,
   scope: Scope,
-  input: RunInput & {batchUuid: string},
+  input: BatchInput<RunInput>,
 ): Batch => {
-  const {batchUuid, paidOn = scope.today} = input;
-  const batch = getPreviewBatch(db, scope, batchUuid);
-  assertNotFuture('paidOn', paidOn, scope.today);
+  const batch = getPreviewBatch(db, scope, input.batchUuid);
+  assertFileNotApplied(db, batch);
 
-  const {content} = db.getRow<{content: Buffer}>(
-    'SELECT content FROM importFiles WHERE batchId = @id',
-    batch,
+  const columnMap = inheritSettings(batch, input.columnMap);
+  const table = loadTable(db, batch, columnMap);
+  const {lines, skippedRows, decimalMark} = readStatement(
+    table,
+    columnMap,
+    scope.today,
   );
-  const encoding =
-    input.columnMap.encoding ?? JSON.parse(batch.columnMap).encoding;
-  const lines = readLines(readTable(content, encoding), input.columnMap);
-
-  const outcomes = new Map<ParsedLine, object>();
-  for (const group of evaluateBatch(db, batch.agreementId, lines)) {
-    const {ledger, results, difference, hold} = group;
-    group.lines.forEach((line, index) =>
-      outcomes.set(line, {
-        matchGuideId: ledger?.guideId ?? null,
-        result: results[index],
-        difference,
-        hold,
-      }),
-    );
-  }
-  db.runStatement('DELETE FROM importLines WHERE batchId = @id', batch);
-  for (const line of lines) {
-    db.insertRow(
-      `INSERT INTO importLines (uuid, batchId, guideNumber, patientName, procedureCode, paidAmount, rejectedAmount,
-         reasonCode, reasonText, paidOn, unclear, matchGuideId, result, difference, hold)
-       VALUES (@uuid, @batchId, @guideNumber, @patientName, @procedureCode, @paidAmount, @rejectedAmount,
-         @reasonCode, @reasonText, @paidOn, @unclear, @matchGuideId, @result, @difference, @hold)`,
-      {
-        ...line,
-        ...outcomes.get(line),
-        uuid: createUuid(),
-        batchId: batch.id,
-        unclear: Number(line.unclear),
-      },
-    );
-  }
+  const paidOn = input.paidOn ?? findLatestDate(lines) ?? scope.today;
+  assertNotFuture('paidOn', paidOn, scope.today);
 
   const params = {
     ...batch,
+    ...serializeLayout(table, {...columnMap, decimalMark}),
     paidOn,
-    columnMap: JSON.stringify({...input.columnMap, encoding}),
   };
   db.runStatement(
-    'UPDATE importBatches SET columnMap = @columnMap, paidOn = @paidOn WHERE id = @id',
+    'UPDATE importBatches SET columns = @columns, columnMap = @columnMap, preview = @preview, paidOn = @paidOn WHERE id = @id',
     params,
   );
   db.runStatement(
     'UPDATE agreements SET columnMap = @columnMap WHERE id = @agreementId',
     params,
   );
-  return readBatch(db, scope, batchUuid);
+  replaceLines(db, batch.id, listOutcomes(evaluateGroups(db, params, lines)));
+  replaceSkippedRows(db, batch.id, skippedRows);
+  saveSummary(db, batch.id);
+  return readBatch(db, scope, batch.uuid);
 };

@@ -11,10 +11,9 @@ import {findRecord, getRecord} from '../database/records';
 import {computeSha256} from '../hash';
 import type {Scope} from '../scope';
 import {assertFileNotApplied, readBatch} from './batches';
-import {guessColumnMap} from './reader/guessColumns';
 import {readTable} from './reader/table';
-
-const PREVIEW_ROW_COUNT = 5;
+import {guessAgreementColumns, serializeLayout} from './statementFile';
+import {saveSummary} from './summary';
 
 export const uploadStatement = (
   db: Connection,
@@ -44,7 +43,8 @@ export const uploadStatement = (
 
   const savedMap: ColumnMap | null = JSON.parse(agreement.columnMap ?? 'null');
   const encoding = input.encoding ?? savedMap?.encoding ?? 'utf-8';
-  const {columns, rows} = readTable(content, encoding);
+  const table = readTable(content, {...savedMap, encoding});
+  const columnMap = savedMap ?? guessAgreementColumns(db, agreement.id, table);
   const batchId = db.insertRow(
     `INSERT INTO importBatches (uuid, orgId, agreementId, fileName, fileHash, columns, columnMap, preview, createdBy, createdAt)
      VALUES (@uuid, @orgId, @agreementId, @fileName, @fileHash, @columns, @columnMap, @preview, @userId, @now)`,
@@ -52,19 +52,13 @@ export const uploadStatement = (
       ...scope,
       ...file,
       uuid,
-      columns: JSON.stringify(columns),
-      columnMap: JSON.stringify({
-        ...(savedMap ?? guessColumnMap(columns)),
-        encoding,
-      }),
-      preview: JSON.stringify(
-        rows.slice(0, PREVIEW_ROW_COUNT).map(row => row.cells),
-      ),
+      ...serializeLayout(table, {...columnMap, encoding}),
     },
   );
   db.insertRow(
     'INSERT INTO importFiles (batchId, content) VALUES (@batchId, @content)',
     {batchId, content},
   );
+  saveSummary(db, batchId);
   return readBatch(db, scope, uuid);
 };

@@ -22,6 +22,9 @@ export const ROUTES = {
   NewCheck: 'NewCheck',
   MapColumns: 'MapColumns',
   Batch: 'Batch',
+  BatchLines: 'BatchLines',
+  OmittedGuides: 'OmittedGuides',
+  SkippedRows: 'SkippedRows',
 
   Reports: 'Reports',
 

@@ -1,22 +1,43 @@
 import type {DecimalMark} from '../../../../domain/api/statements';
-import {AppError} from '../../../../domain/errors';
 import type {Cents} from '../../../../domain/money';
 
-const AMOUNT_PATTERNS: Record<DecimalMark, RegExp> = {
-  ',': /^(\d{0,10}|[1-9]\d{0,2}(?:\.\d{3}){1,2})(?:,(\d+))?$/,
-  '.': /^(\d{0,10}|[1-9]\d{0,2}(?:,\d{3}){1,2})(?:\.(\d+))?$/,
+const MAX_AMOUNT_LENGTH = 50;
+
+const CURRENCY = `(?:[A-Z]{0,2}\\p{Sc}|${Intl.supportedValuesOf('currency').join('|')})`;
+const LEADING_CURRENCY = new RegExp(`^([-+(]?)\\s*${CURRENCY}`, 'iu');
+const TRAILING_CURRENCY = new RegExp(`${CURRENCY}\\s*([-)]?)$`, 'iu');
+
+/** Captures the units, with any thousands separators, and the fraction. */
+const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
+  ',': /^(?=.*\d)(0*\d{0,10}|[1-9]\d{0,2}(?:[.\s'’]\d{3}){1,2})(?:,(\d+))?$/,
+  '.': /^(?=.*\d)(0*\d{0,10}|[1-9]\d{0,2}(?:[,\s'’]\d{3}){1,2})(?:\.(\d+))?$/,
 };
 
-/** Returns null when `text` is not an amount written with `decimalMark`. */
+const removeCurrency = (text: string) =>
+  /[\p{L}\p{Sc}]/u.test(text)
+    ? text
+        .replace(LEADING_CURRENCY, '$1')
+        .replace(TRAILING_CURRENCY, '$1')
+        .trim()
+    : text;
+
+/** Returns null when the trimmed cell `text` is not an amount written with `decimalMark`. */
 export const parseAmount = (
   text: string,
   decimalMark: DecimalMark,
 ): Cents | null => {
-  const signed = text.replace(/[A-Z]{0,2}\p{Sc}|\s/giu, '');
+  if (text.length > MAX_AMOUNT_LENGTH) {
+    return null;
+  }
+  const signed = removeCurrency(text.replace(/[−–—]/g, '-'));
+  if (text === '' || /^-+$/.test(signed)) {
+    return 0;
+  }
   const negative = /^(?:-(.*)|(.*)-|\((.*)\))$/.exec(signed);
-  const match = AMOUNT_PATTERNS[decimalMark].exec(
-    negative ? negative.slice(1).join('') : signed,
-  );
+  const unsigned = negative
+    ? negative.slice(1).join('')
+    : signed.replace(/^\+/, '');
+  const match = NUMBER_PATTERNS[decimalMark].exec(unsigned.trim());
   if (!match) {
     return null;
   }
@@ -28,22 +49,26 @@ export const parseAmount = (
   return negative && cents > 0 ? -cents : cents;
 };
 
-/** Infers the decimal mark from all of a file's amounts; `savedMark` applies when they do not tell. */
+export const isAmount = (text: string): boolean =>
+  parseAmount(text, ',') !== null || parseAmount(text, '.') !== null;
+
+/** Tells whether `text`, such as "3.000", is a different amount under each decimal mark. */
+export const isAmbiguousAmount = (text: string): boolean => {
+  const withComma = parseAmount(text, ',');
+  const withPoint = parseAmount(text, '.');
+  return withComma !== null && withPoint !== null && withComma !== withPoint;
+};
+
+/** Returns the decimal mark under which more of `amounts` are readable, if there is one. */
 export const inferDecimalMark = (
   amounts: string[],
-  savedMark: DecimalMark | undefined,
-): DecimalMark => {
+): DecimalMark | undefined => {
+  const distinctAmounts = [...new Set(amounts)];
   const countReadable = (mark: DecimalMark) =>
-    amounts.filter(text => parseAmount(text, mark) !== null).length;
+    distinctAmounts.filter(text => parseAmount(text, mark) !== null).length;
   const commaAdvantage = countReadable(',') - countReadable('.');
-  if (commaAdvantage !== 0) {
-    return commaAdvantage > 0 ? ',' : '.';
+  if (commaAdvantage === 0) {
+    return undefined;
   }
-  const ambiguous = amounts.find(
-    text => parseAmount(text, ',') !== parseAmount(text, '.'),
-  );
-  if (ambiguous && !savedMark) {
-    throw new AppError('ambiguous_decimal_mark', {text: ambiguous});
-  }
-  return savedMark ?? ',';
+  return commaAdvantage > 0 ? ',' : '.';
 };

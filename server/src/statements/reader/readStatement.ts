@@ -1,0 +1,89 @@
+import {
+  MAX_STATEMENT_LINES,
+  type ColumnMap,
+  type DecimalMark,
+  type SkippedRow,
+  type SkipReason,
+} from '../../../../domain/api/statements';
+import type {IsoDate} from '../../../../domain/dates';
+import {AppError} from '../../../../domain/errors';
+import {assertAligned, createRowMapper, findSkipReason} from './mapRows';
+import {parseLines, resolveDecimalMark, type ParsedLine} from './parseLines';
+import {
+  findItems,
+  findUnlabelledTotals,
+  inheritFromParent,
+  isHeading,
+} from './structure';
+import type {Table} from './table';
+
+export interface Statement {
+  lines: ParsedLine[];
+  skippedRows: Omit<SkippedRow, 'id'>[];
+  /** Undefined when no amount has a separator and none is saved. */
+  decimalMark: DecimalMark | undefined;
+}
+
+/** Some payers print every rejection as a negative amount. */
+const removeRejectionSigns = (lines: ParsedLine[]) => {
+  if (lines.every(line => line.rejectedAmount <= 0)) {
+    for (const line of lines) {
+      line.rejectedAmount = Math.abs(line.rejectedAmount);
+    }
+  }
+};
+
+/** Divides the rows of `table` into lines and skipped rows. */
+export const readStatement = (
+  table: Table,
+  columnMap: ColumnMap,
+  today: IsoDate,
+): Statement => {
+  const mapRow = createRowMapper(table.columns, columnMap);
+  const header = mapRow(table.header);
+  const rows = table.rows.map(mapRow);
+
+  const skipReasons = new Map<number, SkipReason | null>();
+  table.titleRows.forEach(row => skipReasons.set(row.rowNumber, 'title'));
+  rows.forEach(row =>
+    skipReasons.set(row.rowNumber, findSkipReason(row, header)),
+  );
+  const isKept = ({rowNumber}: {rowNumber: number}) =>
+    !skipReasons.get(rowNumber);
+
+  const dataRows = rows.filter(isKept);
+  assertAligned(table, dataRows);
+  const decimalMark = resolveDecimalMark(
+    table.columns,
+    rows,
+    columnMap.decimalMark,
+  );
+  const parsedRows = parseLines(dataRows, {...columnMap, decimalMark}, today);
+
+  const itemsByParent = findItems(parsedRows);
+  const headings = new Set([...itemsByParent.keys()].filter(isHeading));
+  headings.forEach(row => skipReasons.set(row.rowNumber, 'heading'));
+  findUnlabelledTotals(parsedRows, headings).forEach(row =>
+    skipReasons.set(row.rowNumber, 'total'),
+  );
+  itemsByParent.forEach(inheritFromParent);
+
+  const lines = parsedRows.filter(isKept);
+  if (lines.length === 0) {
+    throw new AppError('file_empty');
+  }
+  if (lines.length > MAX_STATEMENT_LINES) {
+    throw new AppError('too_many_lines');
+  }
+  removeRejectionSigns(lines);
+
+  const skippedRows = [...table.titleRows, ...table.rows].flatMap(
+    ({rowNumber, cells}) => {
+      const reason = skipReasons.get(rowNumber);
+      return reason
+        ? [{rowNumber, reason, text: cells.filter(Boolean).join(' · ')}]
+        : [];
+    },
+  );
+  return {lines, skippedRows, decimalMark};
+};

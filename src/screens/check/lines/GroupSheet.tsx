@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import type {LineGroup} from '../../../../domain/api/statements';
+import {Button} from '../../../components/Button';
+import {Sheet} from '../../../components/overlay/Sheet';
+import {RowGroup} from '../../../components/RowGroup';
+import {LineDetails} from './LineDetails';
+import {useLineText} from './useLineText';
+
+interface GroupSheetProps {
+  group: LineGroup;
+  onOpenGuide: (guideId: string) => void;
+  onClose: () => void;
+}
+
+/** Lists a group's lines. */
+export const GroupSheet = ({group, onOpenGuide, onClose}: GroupSheetProps) => {
+  const {t} = useTranslation();
+  const {getGroupTitle, describeGroup} = useLineText();
+  const {guide, lines} = group;
+  const footer = guide && (
+    <Button
+      variant="secondary"
+      label={t('check.actions.openGuide')}
+      onPress={() => {
+        onClose();
+        onOpenGuide(guide.id);
+      }}
+    />
+  );
+  return (
+    <Sheet
+      title={getGroupTitle(group)}
+      subtitle={describeGroup(group)}
+      footer={footer}
+      onClose={onClose}>
+      <RowGroup>
+        {lines.map(line => (
+          <LineDetails key={line.id} line={line} />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+};
