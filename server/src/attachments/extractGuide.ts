@@ -3,7 +3,7 @@ import {AppError} from '../../../domain/errors';
 import {getRecord} from '../database/records';
 import type {AppDependencies} from '../dependencies';
 import type {Scope} from '../scope';
-import {matchRegistry} from './matchRegistry';
+import {loadActiveRegistry, matchRegistry} from './matchRegistry';
 import {getPhotoPath} from './photoFiles';
 
 interface AttachmentRow {
@@ -58,8 +58,6 @@ export const extractGuide = async (
   if (!reading) {
     return {status: 'failed', fields: {}, confidence: {}};
   }
-  return {
-    status: 'done',
-    ...database.runRead(db => matchRegistry(db, scope, reading)),
-  };
+  const registry = database.runRead(db => loadActiveRegistry(db, scope));
+  return {status: 'done', ...matchRegistry(registry, reading)};
 };

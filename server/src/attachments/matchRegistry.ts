@@ -3,32 +3,47 @@ import type {Connection} from '../database/connection';
 import type {Scope} from '../scope';
 import {findEntry, type RegistryEntry} from './findEntry';
 
-const REGISTRIES = [
+export interface Registry {
+  agreements: RegistryEntry[];
+  doctors: RegistryEntry[];
+}
+
+const MATCHED_FIELDS = [
   {
+    list: 'agreements',
     idField: 'agreementId',
     nameField: 'payerName',
     codeField: 'ansRegistry',
-    sql: `SELECT uuid, payerName AS name, payerCode AS code
-          FROM agreements WHERE orgId = @orgId AND active`,
   },
   {
+    list: 'doctors',
     idField: 'doctorId',
     nameField: 'doctorName',
     codeField: 'doctorRegistry',
-    sql: `SELECT uuid, name, registryNumber AS code
-          FROM doctors WHERE orgId = @orgId AND active`,
   },
 ] as const;
 
-/** Adds `agreementId` and `doctorId` where `reading` identifies one active entry of the organization. */
+export const loadActiveRegistry = (db: Connection, scope: Scope): Registry => ({
+  agreements: db.getRows(
+    `SELECT uuid, payerName AS name, payerCode AS code
+     FROM agreements WHERE orgId = @orgId AND active`,
+    scope,
+  ),
+  doctors: db.getRows(
+    `SELECT uuid, name, registryNumber AS code
+     FROM doctors WHERE orgId = @orgId AND active`,
+    scope,
+  ),
+});
+
+/** Adds `agreementId` and `doctorId` where `reading` identifies one entry of `registry`. */
 export const matchRegistry = (
-  db: Connection,
-  scope: Scope,
+  registry: Registry,
   reading: GuideReading,
 ): GuideReading => {
   const {fields, confidence} = structuredClone(reading);
-  for (const {idField, nameField, codeField, sql} of REGISTRIES) {
-    const match = findEntry(db.getRows<RegistryEntry>(sql, scope), {
+  for (const {list, idField, nameField, codeField} of MATCHED_FIELDS) {
+    const match = findEntry(registry[list], {
       name: fields[nameField],
       code: fields[codeField],
       nameConfidence: confidence[nameField] ?? 0,

@@ -1,0 +1,45 @@
+import type {Vocabulary} from './vocabulary';
+
+/** The TISS Guia de Consulta. */
+export const CONSULTA_VOCABULARY: Vocabulary = {
+  isBrazilian: true,
+  definitions: [
+    [0, 'Guia de Consulta'],
+    [0, 'Dados do Beneficiário|Dados do Contratado|Hipótese Diagnóstica'],
+    [0, 'Dados do Atendimento / Procedimento Realizado|Dados do Atendimento'],
+    [1, 'Registro ANS', 'ansRegistry'],
+    [
+      2,
+      'Nº Guia no Prestador|Número da Guia no Prestador|Nº da Guia',
+      'number',
+    ],
+    [
+      3,
+      'Número da Guia Atribuído pela Operadora|Nº Guia na Operadora',
+      'payerNumber',
+    ],
+    [4, 'Número da Carteira|Nº da Carteira', 'patientCard'],
+    [5, 'Validade da Carteira'],
+    [6, 'Atendimento a RN|Atendimento a RN (Sim ou Não)'],
+    [7, 'Nome|Nome do Beneficiário', 'patientName'],
+    [8, 'Cartão Nacional de Saúde'],
+    [9, 'Código na Operadora'],
+    [10, 'Nome do Contratado'],
+    [11, 'Código CNES'],
+    [12, 'Nome do Profissional Executante', 'doctorName'],
+    [13, 'Conselho Profissional'],
+    [14, 'Número no Conselho|Nº no Conselho', 'doctorRegistry'],
+    [15, 'UF'],
+    [16, 'Código CBO'],
+    [17, 'Indicação de Acidente (acidente ou doença relacionada)'],
+    [18, 'Data do Atendimento', 'serviceDate'],
+    [19, 'Tipo de Consulta'],
+    [20, 'Tabela'],
+    [21, 'Código do Procedimento', 'procedureCode'],
+    [22, 'Valor do Procedimento', 'unitPrice'],
+    [23, 'Observação / Justificativa'],
+    [24, 'Assinatura do Profissional Executante'],
+    [25, 'Assinatura do Beneficiário ou Responsável'],
+    [26, 'Nome Social'],
+  ],
+};

@@ -1,0 +1,33 @@
+import sharp from 'sharp';
+import {MAX_PHOTO_SIDE} from '../../../../domain/api/attachments';
+import {fromSharp, toSharp, type InkImage} from '../image/inkImage';
+import {dilateImage, erodeImage} from '../image/morphology';
+
+/** Marks narrower than twice this radius are ink; wider ones are shadows or the table. */
+const BACKGROUND_RADIUS = 10;
+/** Keeps sensor noise in very dark areas from being amplified into ink. */
+const MIN_BACKGROUND_BRIGHTNESS = 60;
+
+/** A morphological closing, which removes the print and keeps the edges of shadows. */
+const estimateBackground = async (photo: InkImage): Promise<InkImage> => {
+  let background = await fromSharp(toSharp(photo).blur(1.2));
+  for (const applyFilter of [dilateImage, erodeImage]) {
+    background = applyFilter(background, 'x', BACKGROUND_RADIUS);
+    background = applyFilter(background, 'y', BACKGROUND_RADIUS);
+  }
+  return background;
+};
+
+/** Loads a photo at MAX_PHOTO_SIDE and divides out its lighting. */
+export const loadInk = async (jpeg: Buffer): Promise<InkImage> => {
+  const photo = await fromSharp(
+    sharp(jpeg).resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, {fit: 'inside'}),
+  );
+  const background = await estimateBackground(photo);
+  const data = background.data.map(
+    (brightness, index) =>
+      (255 * (brightness - photo.data[index])) /
+      Math.max(brightness, MIN_BACKGROUND_BRIGHTNESS),
+  );
+  return {...photo, data};
+};
