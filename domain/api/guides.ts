@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {IsoDate} from '../dates';
+import type {ErrorBody} from '../errors';
 import type {GuideStatus} from '../ledger/types';
 import type {Money} from '../money';
 import {
@@ -13,6 +14,7 @@ import {
 import {versionSchema, type Payment, type Rejection} from './ledger';
 
 export const MAX_ITEM_COUNT = 200;
+export const MAX_SUBMITTED_DRAFT_COUNT = 50;
 
 export const guideItemSchema = z.object({
   id: idSchema.optional(),
@@ -45,6 +47,12 @@ export const updateGuideSchema = guideFieldsSchema.extend(versionSchema.shape);
 export const submitGuideSchema = versionSchema.extend({
   submittedOn: dateSchema.optional(),
 });
+export const submitDraftsSchema = z.object({
+  guides: z
+    .array(versionSchema.extend({id: idSchema}))
+    .max(MAX_SUBMITTED_DRAFT_COUNT),
+  submittedOn: dateSchema.optional(),
+});
 
 export type GuideSource = z.output<typeof guideSourceSchema>;
 export type GuideItemRequest = z.input<typeof guideItemSchema>;
@@ -56,6 +64,12 @@ export type CreateGuideInput = z.output<typeof createGuideSchema>;
 export type UpdateGuideRequest = z.input<typeof updateGuideSchema>;
 export type UpdateGuideInput = z.output<typeof updateGuideSchema>;
 export type SubmitGuideInput = z.output<typeof submitGuideSchema>;
+export type SubmitDraftsInput = z.output<typeof submitDraftsSchema>;
+
+export interface SubmitDraftsResult {
+  /** The guides that were refused. All others were submitted. */
+  failures: {id: string; error: ErrorBody}[];
+}
 
 export interface GuideItem {
   id: string;

@@ -56,7 +56,9 @@ export type PaymentInput = z.output<typeof paymentSchema>;
 export type RejectionRequest = z.input<typeof rejectionSchema>;
 export type RejectionInput = z.output<typeof rejectionSchema>;
 export type VoidInput = z.output<typeof voidSchema>;
+export type DisputeRequest = z.input<typeof disputeSchema>;
 export type DisputeInput = z.output<typeof disputeSchema>;
+export type CloseDisputeRequest = z.input<typeof closeDisputeSchema>;
 export type CloseDisputeInput = z.output<typeof closeDisputeSchema>;
 
 export interface PostedEntry {

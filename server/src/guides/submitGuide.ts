@@ -1,6 +1,11 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
-import type {Guide, SubmitGuideInput} from '../../../domain/api/guides';
+import type {
+  Guide,
+  SubmitDraftsInput,
+  SubmitDraftsResult,
+  SubmitGuideInput,
+} from '../../../domain/api/guides';
 import type {VersionInput} from '../../../domain/api/ledger';
 import {addDays, type IsoDate} from '../../../domain/dates';
 import {AppError, createFieldError} from '../../../domain/errors';
@@ -66,6 +71,27 @@ export const submitGuide = (
   return changeGuide(db, scope, guideId, version, ledger =>
     markSubmitted(db, scope, ledger, submittedOn),
   );
+};
+
+/** Submits each guide in its own savepoint, so that a refusal affects no other guide. */
+export const submitDrafts = (
+  db: Connection,
+  scope: Scope,
+  {guides, submittedOn}: SubmitDraftsInput,
+): SubmitDraftsResult => {
+  const submitInSavepoint = db.sqlite.transaction(submitGuide);
+  const failures = [];
+  for (const {id, version} of guides) {
+    try {
+      submitInSavepoint(db, scope, id, {version, submittedOn});
+    } catch (error) {
+      if (!(error instanceof AppError)) {
+        throw error;
+      }
+      failures.push({id, error: error.body});
+    }
+  }
+  return {failures};
 };
 
 export const unsubmitGuide = (
