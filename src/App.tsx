@@ -5,6 +5,7 @@ import {PersistGate} from 'redux-persist/integration/react';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {ToastProvider} from './components/overlay/ToastProvider';
 import {RootNavigator} from './routes/RootNavigator';
+import {OfflinePrefetch} from './screens/guides/OfflinePrefetch';
 import {LanguageProvider} from './shared/i18n/LanguageProvider';
 import {createAppStore} from './shared/redux/store';
 import {ServicesContext, type Services} from './shared/services';
@@ -20,6 +21,7 @@ export const App = ({services}: {services: Services}) => {
               <ToastProvider>
                 <ErrorBoundary onError={services.hideSplash}>
                   <RootNavigator />
+                  <OfflinePrefetch />
                 </ErrorBoundary>
               </ToastProvider>
             </SafeAreaProvider>

@@ -7,6 +7,7 @@ import {layout} from '../styles/layout';
 import {AppText} from './AppText';
 
 interface ListSummaryProps {
+  /** Null when a search matches too many guides to add up. */
   total: ListTotal | null | undefined;
   unit: 'guides' | 'payments' | 'rejections';
   basis: Basis;
@@ -16,6 +17,13 @@ interface ListSummaryProps {
 export const ListSummary = ({total, unit, basis}: ListSummaryProps) => {
   const {t} = useTranslation();
   const {formatMoney} = useFormat();
+  if (total === null) {
+    return (
+      <AppText variant="caption" testID="list-summary">
+        {t('guides.manyMatches')}
+      </AppText>
+    );
+  }
   if (!total?.count) {
     return null;
   }

@@ -13,7 +13,7 @@ interface RecordRowProps {
   amount: Money;
   /** Shown under the amount. */
   status?: ReactNode;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 /** A two-line row of a PagedList: title and amount, then details and status. */
@@ -23,22 +23,31 @@ export const RecordRow = ({
   amount,
   status,
   onPress,
-}: RecordRowProps) => (
-  <Touchable onPress={onPress} style={styles.row}>
-    <View style={layout.row}>
-      <AppText variant="subheading" numberOfLines={1} style={layout.fill}>
-        {title}
-      </AppText>
-      <MoneyText variant="subheading" amount={amount} />
-    </View>
-    <View style={[layout.wrappingRow, styles.secondLine]}>
-      <AppText variant="caption" numberOfLines={2} style={styles.details}>
-        {details}
-      </AppText>
-      <View style={layout.row}>{status}</View>
-    </View>
-  </Touchable>
-);
+}: RecordRowProps) => {
+  const content = (
+    <>
+      <View style={layout.row}>
+        <AppText variant="subheading" numberOfLines={1} style={layout.fill}>
+          {title}
+        </AppText>
+        <MoneyText variant="subheading" amount={amount} />
+      </View>
+      <View style={[layout.wrappingRow, styles.secondLine]}>
+        <AppText variant="caption" numberOfLines={2} style={styles.details}>
+          {details}
+        </AppText>
+        <View style={layout.row}>{status}</View>
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {gap: spacing.xs, paddingVertical: spacing.md},

@@ -1,4 +1,10 @@
-import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import {createAction} from '@reduxjs/toolkit';
+import {
+  createApi,
+  type BaseQueryFn,
+  type CombinedState,
+  type EndpointDefinitions,
+} from '@reduxjs/toolkit/query/react';
 import type {AxiosRequestConfig} from 'axios';
 import type {ThunkExtra} from '../shared/redux/store';
 import {isApiError, type ApiError} from './apiError';
@@ -17,6 +23,11 @@ const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiError> = async (
   }
 };
 
+type ApiState = CombinedState<EndpointDefinitions, string, 'api'>;
+
+/** Merges the payload's `queries` into the API state, with their original timestamps. */
+export const queriesRestored = createAction<ApiState>('cache/queriesRestored');
+
 /**
  * Each resource file injects its endpoints here. Every query that shows guides or money provides the
  * `Ledger` tag and every write to them invalidates it, so that no screen keeps a stale figure.
@@ -25,6 +36,9 @@ export const api = createApi({
   baseQuery,
   tagTypes: ['Organizations', 'Registry', 'Ledger'],
   refetchOnMountOrArgChange: 10,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: action =>
+    queriesRestored.match(action) ? action.payload : undefined,
   endpoints: () => ({}),
 });
 

@@ -1,36 +1,20 @@
+import type {Dispatch} from '@reduxjs/toolkit';
+import type {AxiosRequestConfig} from 'axios';
+import type {Guide} from '../../domain/api/guides';
+import type {Note} from '../../domain/api/notes';
 import type {
-  CreateGuideRequest,
-  Guide,
-  SubmitGuideInput,
-  UpdateGuideRequest,
-} from '../../domain/api/guides';
+  PatientSuggestion,
+  ProcedureSuggestion,
+  SuggestionQuery,
+} from '../../domain/api/suggestions';
 import {api, invalidateOnSuccess} from './api';
+import {fetchAllPages} from './pagination';
 
 export const guidesApi = api.injectEndpoints({
   endpoints: build => ({
     getGuide: build.query<Guide, string>({
       query: guideId => ({url: `/guides/${guideId}`}),
       providesTags: ['Ledger'],
-    }),
-    createGuide: build.mutation<Guide, CreateGuideRequest>({
-      query: data => ({method: 'POST', url: '/guides', data}),
-      invalidatesTags: invalidateOnSuccess('Ledger'),
-    }),
-    updateGuide: build.mutation<Guide, UpdateGuideRequest & {guideId: string}>({
-      query: ({guideId, ...data}) => ({
-        method: 'PUT',
-        url: `/guides/${guideId}`,
-        data,
-      }),
-      invalidatesTags: invalidateOnSuccess('Ledger'),
-    }),
-    submitGuide: build.mutation<Guide, SubmitGuideInput & {guideId: string}>({
-      query: ({guideId, ...data}) => ({
-        method: 'POST',
-        url: `/guides/${guideId}/submit`,
-        data,
-      }),
-      invalidatesTags: invalidateOnSuccess('Ledger'),
     }),
     deleteGuide: build.mutation<void, {guideId: string; version: number}>({
       query: ({guideId, version}) => ({
@@ -40,14 +24,56 @@ export const guidesApi = api.injectEndpoints({
       }),
       // The deleted guide's own query must not refetch; the lists do when they regain focus.
     }),
+    listNotes: build.query<Note[], string>({
+      queryFn: (guideId, _api, _options, baseQuery) =>
+        fetchAllPages(baseQuery, `/guides/${guideId}/notes`),
+      providesTags: ['Ledger'],
+    }),
+    suggestPatients: build.query<{items: PatientSuggestion[]}, SuggestionQuery>(
+      {
+        query: params => ({url: '/patients', params}),
+        providesTags: ['Ledger'],
+      },
+    ),
+    suggestProcedures: build.query<
+      {items: ProcedureSuggestion[]},
+      SuggestionQuery
+    >({
+      query: params => ({url: '/procedures', params}),
+      providesTags: ['Ledger'],
+    }),
   }),
 });
 
 export const {
   useGetGuideQuery,
   useLazyGetGuideQuery,
-  useCreateGuideMutation,
-  useUpdateGuideMutation,
-  useSubmitGuideMutation,
   useDeleteGuideMutation,
+  useListNotesQuery,
+  useSuggestPatientsQuery,
+  useSuggestProceduresQuery,
 } = guidesApi;
+
+/** Caches the guide that a write returned, so that the next write sends its version. */
+export const cacheGuide = (guide: Guide) =>
+  guidesApi.util.upsertQueryEntries([
+    {endpointName: 'getGuide', arg: guide.id, value: guide},
+  ]);
+
+/** The definition of a POST that answers with the changed guide. */
+export const defineGuideMutation = <Arg>(
+  getRequest: (arg: Arg) => AxiosRequestConfig,
+) => ({
+  query: (arg: Arg) => ({method: 'POST', ...getRequest(arg)}),
+  invalidatesTags: invalidateOnSuccess('Ledger'),
+  onQueryStarted: (
+    _arg: Arg,
+    lifecycle: {dispatch: Dispatch; queryFulfilled: Promise<{data: Guide}>},
+  ) => {
+    lifecycle.queryFulfilled.then(
+      ({data}) => lifecycle.dispatch(cacheGuide(data)),
+      // The mutation's caller handles the error.
+      () => {},
+    );
+  },
+});

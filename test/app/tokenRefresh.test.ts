@@ -27,7 +27,10 @@ const createExpiredClient = async handlers => {
     apiUrl: '',
     tokenManager,
     getOrganizationId: () => 'org-1',
+    getConnectionStatus: () => 'online',
     onMembershipEnded: jest.fn(),
+    onSuccess: jest.fn(),
+    onNetworkError: jest.fn(),
   });
   return {
     requests,

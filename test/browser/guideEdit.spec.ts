@@ -2,7 +2,6 @@ import {addDays, getDateInZone} from '../../domain/dates';
 import {DEFAULT_ITEMS} from '../support/clinic';
 import {
   addItem,
-  chooseOption,
   getButton,
   getField,
   getText,
@@ -12,14 +11,7 @@ import {
   tapButton,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
-
-const fillNewGuide = async (page, number) => {
-  await openNewGuideForm(page);
-  await getField(page, 'Guide number').fill(number);
-  await chooseOption(page, 'Agreement', 'Vitalis Saúde');
-  await chooseOption(page, 'Doctor', 'Helena Matos');
-  await getField(page, 'Patient name').fill('André Figueiredo');
-};
+import {fillNewGuide} from './support/guideActions';
 
 const openGuideEditor = async (page, clinic, guide) => {
   await openClinic(page, clinic);
@@ -133,4 +125,18 @@ test('leaving a changed form asks first', async ({page, clinic}) => {
   await tapButton(page, 'Keep editing');
 
   await expect(getField(page, 'Guide number')).toHaveValue('7');
+});
+
+test('a failed save is visible without scrolling', async ({page, clinic}) => {
+  await openClinic(page, clinic);
+  await fillNewGuide(page, '7');
+  await page.setViewportSize({width: 320, height: 480});
+  await tapButton(page, 'Submit');
+
+  await expect(
+    getText(
+      page,
+      'Items: Add at least one item with a price before submitting.',
+    ),
+  ).toBeInViewport();
 });

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {AppError} from '../../domain/errors';
 import {buildPage} from '../support/fakeApi';
 import {
+  ORGANIZATION,
   pressButton,
   renderApp,
   renderSignedInApp,
@@ -30,22 +31,23 @@ test('tokens are kept in the keychain and not in persisted state', async () => {
 });
 
 test('a refused refresh returns to Sign-in', async () => {
-  await renderSignedInApp({
+  renderApp({
     handlers: {
-      'GET /guides': refuseWith('unauthenticated'),
+      'GET /dashboard': refuseWith('unauthenticated'),
       'POST /auth/refresh': refuseWith('unauthenticated'),
     },
   });
-  await pressButton('Guides');
+  await pressButton('Continue with Google');
+  await pressButton(ORGANIZATION.name);
   expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
 });
 
 test('a list that fails to load recovers on Retry', async () => {
-  const listGuides = jest
-    .fn(() => buildPage())
-    .mockImplementationOnce(refuseWith('internal'));
+  const listGuides = jest.fn(refuseWith('internal'));
   await renderSignedInApp({handlers: {'GET /guides': listGuides}});
   await pressButton('Guides');
+  await screen.findByText('Could not load');
+  listGuides.mockImplementation(() => buildPage());
   await pressButton('Retry');
   expect(await screen.findByText('No guides yet')).toBeOnTheScreen();
 });

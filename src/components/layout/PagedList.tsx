@@ -21,7 +21,7 @@ interface PagedListProps<Item> {
   };
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
-  emptyState: ReactElement;
+  emptyState: ReactNode;
 }
 
 /** A virtualized, infinitely scrolling list whose rows form one card. */

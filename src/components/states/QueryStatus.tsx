@@ -1,5 +1,7 @@
+import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../shared/hooks/useFormat';
+import {useIsOffline} from '../../shared/hooks/useIsOffline';
 import {Notice} from '../Notice';
 import {ErrorState} from './ErrorState';
 import {Skeleton} from './Skeleton';
@@ -14,10 +16,11 @@ export interface QueryResult<Data> {
   refetch: () => unknown;
 }
 
-/** Renders a query's loading or error state, or the age of data that could not be refreshed. */
+/** Renders a query's loading or error state, or the age of data that cannot be refreshed. */
 export const QueryStatus = ({query}: {query: QueryResult<unknown>}) => {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat();
+  const isOffline = useIsOffline();
   const {currentData, error, isFetching, fulfilledTimeStamp} = query;
   const retryQuery = () => query.refetch();
 
@@ -28,11 +31,12 @@ export const QueryStatus = ({query}: {query: QueryResult<unknown>}) => {
       <Skeleton />
     );
   }
-  if (error && fulfilledTimeStamp) {
+  if ((error || isOffline) && fulfilledTimeStamp) {
     const time = formatDateTime(new Date(fulfilledTimeStamp).toISOString());
     return (
       <Notice
         tone="warning"
+        icon={Clock}
         message={t('common.lastUpdated', {time})}
         action={{label: t('common.retry'), onPress: retryQuery}}
       />

@@ -1,9 +1,5 @@
-import {useEffect, useState} from 'react';
-import {useServices} from '../services';
+import {selectIsOffline} from '../redux/connectionSlice';
+import {useAppSelector} from '../redux/hooks';
 
-export const useIsOffline = (): boolean => {
-  const {connectivity} = useServices();
-  const [isConnected, setIsConnected] = useState(true);
-  useEffect(() => connectivity.subscribe(setIsConnected), [connectivity]);
-  return !isConnected;
-};
+/** True when the device has no network or the server does not answer. */
+export const useIsOffline = (): boolean => useAppSelector(selectIsOffline);

@@ -3,42 +3,90 @@ import {
   configureStore,
   createListenerMiddleware,
   type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import {setupListeners} from '@reduxjs/toolkit/query';
 import {persistReducer, persistStore, REHYDRATE} from 'redux-persist';
 import {api} from '../../network/api';
-import {createHttpClient, type HttpClient} from '../../network/httpClient';
+import {
+  createHttpClient,
+  type ConnectionStatus,
+  type HttpClient,
+} from '../../network/httpClient';
 import {
   createTokenManager,
   type TokenManager,
 } from '../../network/tokenManager';
 import type {Services} from '../services';
+import type {StorageService} from '../services/storage.service';
+import {addCacheListeners} from './cacheListeners';
+import {cacheReset, cacheSlice} from './cacheSlice';
+import {addConnectionListeners} from './connectionListeners';
+import {
+  connectionSlice,
+  healthCheckRequested,
+  networkChanged,
+  reachabilityChanged,
+  selectConnectionStatus,
+  selectIsOffline,
+} from './connectionSlice';
 import {filtersReset, filtersSlice} from './filtersSlice';
 import {preferencesSlice} from './preferencesSlice';
+import {addQueueListeners} from './queueListeners';
+import {QUEUE_VERSION, queueSlice} from './queueSlice';
 import {
   membershipEnded,
   selectOrganization,
   selectSessionKey,
+  selectUser,
   sessionExpired,
   sessionSlice,
 } from './sessionSlice';
 
-const rootReducer = combineSlices(
-  api,
-  sessionSlice,
-  preferencesSlice,
-  filtersSlice,
-);
+const CACHE_WRITE_THROTTLE_MS = 500;
+/** When a read times out, redux-persist overwrites the stored state with the initial one. */
+const NO_READ_TIMEOUT = {timeout: 0};
 
-export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ReturnType<
-  typeof createAppStore
->['store']['dispatch'];
+/** The queue and the cache have their own storage keys, so a failed cache write cannot lose a draft. */
+const createRootReducer = (storage: StorageService) =>
+  combineSlices(
+    api,
+    sessionSlice,
+    preferencesSlice,
+    filtersSlice,
+    connectionSlice,
+    {
+      queue: persistReducer(
+        {key: 'queue', version: QUEUE_VERSION, storage, ...NO_READ_TIMEOUT},
+        queueSlice.reducer,
+      ),
+      cache: persistReducer(
+        {
+          key: 'cache',
+          version: 1,
+          storage,
+          throttle: CACHE_WRITE_THROTTLE_MS,
+          ...NO_READ_TIMEOUT,
+        },
+        cacheSlice.reducer,
+      ),
+    },
+  );
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<
   Result,
   RootState,
   ThunkExtra,
   UnknownAction
+>;
+export type StartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  ThunkExtra
 >;
 
 export interface ThunkExtra {
@@ -47,19 +95,16 @@ export interface ThunkExtra {
   tokenManager: TokenManager;
 }
 
-/** Drops the cache and the filters whenever the user or the organization changes. */
-const createSessionResetMiddleware = () => {
-  const listener = createListenerMiddleware<RootState>();
-  listener.startListening({
-    predicate: (action, state, previousState) =>
-      action.type !== REHYDRATE &&
-      selectSessionKey(state) !== selectSessionKey(previousState),
-    effect: (_action, {dispatch}) => {
-      dispatch(filtersReset());
-      dispatch(api.util.resetApiState());
-    },
-  });
-  return listener.middleware;
+/** Runs once the stored state is loaded. */
+const resumeSession = (): AppThunk => (dispatch, getState) => {
+  const state = getState();
+  // The app can be killed between the write of the session and that of the cache.
+  if (state.cache.sessionKey !== selectSessionKey(state)) {
+    dispatch(cacheReset(selectSessionKey(state)));
+  }
+  if (selectUser(state)) {
+    dispatch(healthCheckRequested());
+  }
 };
 
 export const createAppStore = (services: Services) => {
@@ -71,11 +116,24 @@ export const createAppStore = (services: Services) => {
     tokenManager,
     getOrganizationId: (): string | undefined =>
       selectOrganization(store.getState())?.id,
+    getConnectionStatus: (): ConnectionStatus =>
+      selectConnectionStatus(store.getState()),
     onMembershipEnded: (organizationId): void => {
       store.dispatch(membershipEnded(organizationId));
     },
+    onSuccess: (): void => {
+      store.dispatch(reachabilityChanged(true));
+    },
+    onNetworkError: (): void => {
+      store.dispatch(healthCheckRequested());
+    },
   });
-  const extraArgument: ThunkExtra = {services, httpClient, tokenManager};
+  const extra: ThunkExtra = {services, httpClient, tokenManager};
+  const {middleware, startListening} = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    ThunkExtra
+  >({extra});
 
   const store = configureStore({
     reducer: persistReducer(
@@ -84,17 +142,51 @@ export const createAppStore = (services: Services) => {
         version: 1,
         storage: services.storage,
         whitelist: ['session', 'preferences'],
+        ...NO_READ_TIMEOUT,
       },
-      rootReducer,
+      createRootReducer(services.storage),
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument},
+        thunk: {extraArgument: extra},
         serializableCheck: false,
         immutableCheck: false,
       })
-        .prepend(createSessionResetMiddleware())
+        .prepend(middleware)
         .concat(api.middleware),
   });
-  return {store, persistor: persistStore(store)};
+
+  addCacheListeners(startListening);
+  addConnectionListeners(startListening);
+  addQueueListeners(startListening);
+  // Drops the cache and the filters whenever the user or the organization changes.
+  startListening({
+    predicate: (action, state, previousState) =>
+      action.type !== REHYDRATE &&
+      selectSessionKey(state) !== selectSessionKey(previousState),
+    effect: async (_action, {dispatch, getState}) => {
+      dispatch(filtersReset());
+      dispatch(api.util.resetApiState());
+      dispatch(cacheReset(selectSessionKey(getState())));
+      await persistor.flush();
+    },
+  });
+  // Drives RTK Query's refetchOnReconnect.
+  setupListeners(store.dispatch, (dispatch, {onOnline, onOffline}) =>
+    startListening({
+      predicate: (_action, state, previousState) =>
+        selectIsOffline(state) !== selectIsOffline(previousState),
+      effect: (_action, {getState}) => {
+        dispatch(selectIsOffline(getState()) ? onOffline() : onOnline());
+      },
+    }),
+  );
+
+  const persistor = persistStore(store, null, () =>
+    store.dispatch(resumeSession()),
+  );
+  services.connectivity.subscribe(isConnected =>
+    store.dispatch(networkChanged(isConnected)),
+  );
+  return {store, persistor};
 };

@@ -5,7 +5,14 @@ import {DetailRow} from '../../../components/DetailRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {useFormat} from '../../../shared/hooks/useFormat';
 
-export const DetailsCard = ({guide}: {guide: Guide}) => {
+type GuideDetails = Partial<
+  Pick<
+    Guide,
+    'number' | 'payerNumber' | 'patientCard' | 'companyName' | 'submittedOn'
+  >
+>;
+
+export const DetailsCard = ({guide}: {guide: GuideDetails}) => {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const details = [

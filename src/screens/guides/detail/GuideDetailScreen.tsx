@@ -1,24 +1,34 @@
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
 import {QueryContent} from '../../../components/layout/QueryContent';
 import {Screen} from '../../../components/layout/Screen';
-import {RowGroup} from '../../../components/RowGroup';
-import {useGetGuideQuery} from '../../../network/guidesApi';
+import {hasErrorCode} from '../../../network/apiError';
+import {useGetGuideQuery, useListNotesQuery} from '../../../network/guidesApi';
 import type {ScreenProps} from '../../../routes/stack';
-import {ItemRow} from '../ItemRow';
+import {useAppSelector} from '../../../shared/redux/hooks';
+import {selectQueuedDraft} from '../../../shared/redux/queueSlice';
+import {QueuedDraftDetail} from '../queue/QueuedDraftDetail';
+import {useListedGuide} from '../useListedGuide';
 import {DetailsCard} from './DetailsCard';
 import {GuideFooter} from './GuideFooter';
 import {GuideMenu} from './GuideMenu';
+import {ItemsCard} from './ItemsCard';
+import {ListedGuideDetail} from './ListedGuideDetail';
 import {PaymentsCard} from './PaymentsCard';
 import {RejectionsCard} from './RejectionsCard';
 import {SummaryCard} from './SummaryCard';
 import {TimelineCard} from './TimelineCard';
 
-export const GuideDetailScreen = ({route}: ScreenProps<'GuideDetail'>) => {
+const SavedGuideDetail = ({guideId}: {guideId: string}) => {
   const {t} = useTranslation();
-  const query = useGetGuideQuery(route.params.guideId);
+  const query = useGetGuideQuery(guideId);
   const {currentData} = query;
+  // Loaded with the guide, so that an opened guide has its notes offline.
+  useListNotesQuery(guideId, {skip: !currentData?.noteCount});
+  const listedGuide = useListedGuide(guideId);
 
+  if (!currentData && listedGuide && hasErrorCode(query.error, 'network')) {
+    return <ListedGuideDetail guide={listedGuide} onRetry={query.refetch} />;
+  }
   return (
     <Screen
       title={
@@ -33,17 +43,7 @@ export const GuideDetailScreen = ({route}: ScreenProps<'GuideDetail'>) => {
           <>
             <SummaryCard guide={guide} />
             <RejectionsCard guide={guide} />
-            <Card
-              title={t('guides.items')}
-              subtitle={
-                guide.items.length === 0 ? t('guideDetail.noItems') : undefined
-              }>
-              <RowGroup>
-                {guide.items.map(item => (
-                  <ItemRow key={item.id} item={item} />
-                ))}
-              </RowGroup>
-            </Card>
+            <ItemsCard items={guide.items} />
             <PaymentsCard guide={guide} />
             <DetailsCard guide={guide} />
             <TimelineCard events={guide.timeline} />
@@ -51,5 +51,17 @@ export const GuideDetailScreen = ({route}: ScreenProps<'GuideDetail'>) => {
         )}
       </QueryContent>
     </Screen>
+  );
+};
+
+export const GuideDetailScreen = ({route}: ScreenProps<'GuideDetail'>) => {
+  const {guideId} = route.params;
+  const queuedDraft = useAppSelector(state =>
+    selectQueuedDraft(state, guideId),
+  );
+  return queuedDraft ? (
+    <QueuedDraftDetail draft={queuedDraft} />
+  ) : (
+    <SavedGuideDetail guideId={guideId} />
   );
 };

@@ -2,28 +2,25 @@ import {useTranslation} from 'react-i18next';
 import type {Guide} from '../../../../domain/api/guides';
 import {Button} from '../../../components/Button';
 import {useOverlay} from '../../../components/overlay/OverlayProvider';
+import {NotesButtonRow} from '../notes/NotesButtonRow';
+import {useOnlineAction} from '../useOnlineAction';
 import {PaymentSheet} from './PaymentSheet';
 import {SubmitSheet} from './SubmitSheet';
 
 export const GuideFooter = ({guide}: {guide: Guide}) => {
   const {t} = useTranslation();
   const openOverlay = useOverlay();
-  if (guide.status === 'draft') {
-    return (
-      <Button
-        label={t('guides.submit')}
-        onPress={() =>
-          openOverlay(close => <SubmitSheet guide={guide} onClose={close} />)
-        }
-      />
-    );
-  }
+  const requireConnection = useOnlineAction();
+  const isDraft = guide.status === 'draft';
+  const ActionSheet = isDraft ? SubmitSheet : PaymentSheet;
   return (
-    <Button
-      label={t('guideDetail.recordPayment')}
-      onPress={() =>
-        openOverlay(close => <PaymentSheet guide={guide} onClose={close} />)
-      }
-    />
+    <NotesButtonRow guideId={guide.id} savedNoteCount={guide.noteCount}>
+      <Button
+        label={t(isDraft ? 'guides.submit' : 'guideDetail.recordPayment')}
+        onPress={requireConnection(() =>
+          openOverlay(close => <ActionSheet guide={guide} onClose={close} />),
+        )}
+      />
+    </NotesButtonRow>
   );
 };

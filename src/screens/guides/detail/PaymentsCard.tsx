@@ -1,15 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import type {Guide} from '../../../../domain/api/guides';
+import {toCents} from '../../../../domain/money';
 import {Card} from '../../../components/Card';
-import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {joinDetails} from '../../../shared/utils/joinDetails';
-import {EntryAmount} from './EntryAmount';
+import {EntryRow} from './EntryRow';
 
-export const PaymentsCard = ({guide: {payments, status}}: {guide: Guide}) => {
+export const PaymentsCard = ({guide}: {guide: Guide}) => {
+  const {payments, status} = guide;
   const {t} = useTranslation();
-  const {formatDate} = useFormat();
+  const {formatDate, formatMoney} = useFormat();
   if (status === 'draft' && payments.length === 0) {
     return null;
   }
@@ -21,19 +22,24 @@ export const PaymentsCard = ({guide: {payments, status}}: {guide: Guide}) => {
       }>
       <RowGroup>
         {payments.map(payment => (
-          <ListRow
+          <EntryRow
             key={payment.id}
+            guide={guide}
+            entry={payment}
             title={formatDate(payment.paidOn)}
-            subtitle={joinDetails(
+            details={joinDetails(
               t(
                 payment.importBatchId
                   ? 'guideDetail.fromStatement'
                   : 'guideDetail.enteredManually',
               ),
               payment.reference,
-              payment.voidedAt && t('guideDetail.voided'),
+              toCents(payment.recoveryAmount) > 0
+                ? t('totals.recovered', {
+                    amount: formatMoney(payment.recoveryAmount),
+                  })
+                : null,
             )}
-            trailing={<EntryAmount entry={payment} />}
           />
         ))}
       </RowGroup>

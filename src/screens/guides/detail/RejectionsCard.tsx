@@ -1,14 +1,16 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {Guide} from '../../../../domain/api/guides';
 import {Card} from '../../../components/Card';
-import {ListRow} from '../../../components/ListRow';
 import {useOverlay} from '../../../components/overlay/OverlayProvider';
 import {RowGroup} from '../../../components/RowGroup';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {useReasonLabel} from '../../../shared/hooks/useReasonLabel';
 import {joinDetails} from '../../../shared/utils/joinDetails';
-import {colors} from '../../../styles/theme';
-import {EntryAmount} from './EntryAmount';
+import {findRejectedItem} from '../disputes/findRejectedItem';
+import {RejectionPanels} from '../disputes/RejectionPanels';
+import {useOnlineAction} from '../useOnlineAction';
+import {EntryRow} from './EntryRow';
 import {RejectionSheet} from './RejectionSheet';
 
 export const RejectionsCard = ({guide}: {guide: Guide}) => {
@@ -16,6 +18,7 @@ export const RejectionsCard = ({guide}: {guide: Guide}) => {
   const {formatShortDate} = useFormat();
   const getReasonLabel = useReasonLabel();
   const openOverlay = useOverlay();
+  const requireConnection = useOnlineAction();
   const {rejections} = guide;
   const isDraft = guide.status === 'draft';
   if (isDraft && rejections.length === 0) {
@@ -25,8 +28,9 @@ export const RejectionsCard = ({guide}: {guide: Guide}) => {
   const addAction = {
     label: t('common.add'),
     accessibilityLabel: t('guideDetail.addRejection'),
-    onPress: () =>
+    onPress: requireConnection(() =>
       openOverlay(close => <RejectionSheet guide={guide} onClose={close} />),
+    ),
   };
   return (
     <Card
@@ -37,16 +41,21 @@ export const RejectionsCard = ({guide}: {guide: Guide}) => {
       action={isDraft ? undefined : addAction}>
       <RowGroup>
         {rejections.map(rejection => (
-          <ListRow
-            key={rejection.id}
-            title={getReasonLabel(rejection)}
-            subtitle={joinDetails(
-              rejection.procedureCode,
-              formatShortDate(rejection.rejectedOn),
-              rejection.voidedAt && t('guideDetail.voided'),
+          <View key={rejection.id}>
+            <EntryRow
+              guide={guide}
+              entry={rejection}
+              title={getReasonLabel(rejection)}
+              details={joinDetails(
+                findRejectedItem(guide, rejection)?.description ||
+                  rejection.procedureCode,
+                formatShortDate(rejection.rejectedOn),
+              )}
+            />
+            {rejection.voidedAt === null && (
+              <RejectionPanels guide={guide} rejection={rejection} />
             )}
-            trailing={<EntryAmount entry={rejection} color={colors.danger} />}
-          />
+          </View>
         ))}
       </RowGroup>
     </Card>

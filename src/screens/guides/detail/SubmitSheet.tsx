@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {submitGuideSchema} from '../../../../domain/api/guides';
-import {DateField} from '../../../components/form/DateField';
 import {FormSheet} from '../../../components/overlay/FormSheet';
-import {useSubmitGuideMutation} from '../../../network/guidesApi';
+import {useSubmitGuideMutation} from '../../../network/ledgerApi';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {useToday} from '../../../shared/hooks/useToday';
 import {joinDetails} from '../../../shared/utils/joinDetails';
+import {SubmissionDateField} from '../SubmissionDateField';
 import {useGuideActionForm, type GuideSheetProps} from './useGuideActionForm';
 
 const schema = submitGuideSchema.omit({version: true});
@@ -29,12 +29,7 @@ export const SubmitSheet = (props: GuideSheetProps) => {
         formatMoney(guide.billedTotal),
       )}
       submitLabel={t('guides.submit')}>
-      <DateField
-        control={control}
-        name="submittedOn"
-        label={t('guides.fields.submittedOn')}
-        hint={t('guides.submittedOnHint')}
-      />
+      <SubmissionDateField control={control} name="submittedOn" />
     </FormSheet>
   );
 };

@@ -1,4 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../../components/layout/Screen';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
@@ -7,14 +8,22 @@ import {useGetGuideQuery} from '../../../network/guidesApi';
 import type {ScreenProps} from '../../../routes/stack';
 import {selectCompanyId} from '../../../shared/redux/filtersSlice';
 import {useAppSelector} from '../../../shared/redux/hooks';
+import {selectQueuedDraft} from '../../../shared/redux/queueSlice';
 import {GuideForm} from './GuideForm';
 
 export const GuideEditScreen = ({route}: ScreenProps<'GuideEdit'>) => {
   const {guideId, prefill} = route.params;
   const {t} = useTranslation();
   const companyId = useAppSelector(selectCompanyId);
-  const query = useGetGuideQuery(guideId ?? skipToken);
+  // Read once, so that the form stays mounted when the draft syncs in the background.
+  const [queuedDraft] = useState(
+    useAppSelector(state => selectQueuedDraft(state, guideId)),
+  );
+  const query = useGetGuideQuery(guideId && !queuedDraft ? guideId : skipToken);
 
+  if (queuedDraft) {
+    return <GuideForm queuedDraft={queuedDraft} />;
+  }
   if (guideId && !query.currentData) {
     return (
       <Screen title={t('guideEdit.editTitle')}>

@@ -1,11 +1,15 @@
-import type {Control} from 'react-hook-form';
+import {useState} from 'react';
+import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import type {PatientSuggestion} from '../../../../domain/api/suggestions';
 import {Card} from '../../../components/Card';
 import {DateField} from '../../../components/form/DateField';
 import {FieldRow} from '../../../components/form/FieldRow';
 import {TextField} from '../../../components/form/TextField';
 import {RegistryField} from '../../registry/RegistryField';
 import type {GuideFormValues} from './guideFormValues';
+import {PatientSuggestions} from './PatientSuggestions';
 
 /** Guide and card numbers are mostly digits but may hold letters. */
 export const IDENTIFIER_INPUT_PROPS = {
@@ -13,8 +17,23 @@ export const IDENTIFIER_INPUT_PROPS = {
   keyboardType: 'numbers-and-punctuation',
 } as const;
 
-export const GuideFields = ({control}: {control: Control<GuideFormValues>}) => {
+interface GuideFieldsProps {
+  form: UseFormReturn<GuideFormValues>;
+  onSelectPatient: (patient: PatientSuggestion) => void;
+}
+
+/** The patient comes before the fields that a suggestion fills, which keeps the suggestions above the keyboard. */
+export const GuideFields = ({form, onSelectPatient}: GuideFieldsProps) => {
   const {t} = useTranslation();
+  const {control, getValues, setFocus} = form;
+  const [isSuggesting, setIsSuggesting] = useState(false);
+
+  const handleSelectPatient = (patient: PatientSuggestion) => {
+    setIsSuggesting(false);
+    Keyboard.dismiss();
+    onSelectPatient(patient);
+  };
+
   return (
     <Card>
       <FieldRow>
@@ -22,6 +41,10 @@ export const GuideFields = ({control}: {control: Control<GuideFormValues>}) => {
           control={control}
           name="number"
           label={t('guides.fields.number')}
+          autoFocus={!getValues('number') && !getValues('attachmentId')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('patientName')}
           {...IDENTIFIER_INPUT_PROPS}
         />
         <DateField
@@ -30,6 +53,26 @@ export const GuideFields = ({control}: {control: Control<GuideFormValues>}) => {
           label={t('guides.fields.serviceDate')}
         />
       </FieldRow>
+      <TextField
+        control={control}
+        name="patientName"
+        label={t('guides.fields.patientName')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChange={() => setIsSuggesting(true)}
+        onSubmitEditing={() => setFocus('patientCard')}
+      />
+      {isSuggesting && (
+        <PatientSuggestions control={control} onSelect={handleSelectPatient} />
+      )}
+      <TextField
+        control={control}
+        name="patientCard"
+        label={t('guides.fields.patientCard')}
+        onChange={() => setIsSuggesting(false)}
+        {...IDENTIFIER_INPUT_PROPS}
+      />
       <FieldRow>
         <RegistryField control={control} name="agreementId" kind="agreements" />
         <RegistryField
@@ -40,18 +83,6 @@ export const GuideFields = ({control}: {control: Control<GuideFormValues>}) => {
         />
       </FieldRow>
       <RegistryField control={control} name="doctorId" kind="doctors" />
-      <TextField
-        control={control}
-        name="patientName"
-        label={t('guides.fields.patientName')}
-        autoCapitalize="words"
-      />
-      <TextField
-        control={control}
-        name="patientCard"
-        label={t('guides.fields.patientCard')}
-        {...IDENTIFIER_INPUT_PROPS}
-      />
     </Card>
   );
 };

@@ -1,44 +1,63 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import type {CreateGuideRequest, Guide} from '../../../../domain/api/guides';
+import {StyleSheet, View} from 'react-native';
 import {sumBy, toMoney} from '../../../../domain/money';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {DateField} from '../../../components/form/DateField';
 import {FormError} from '../../../components/form/FormError';
 import {TextField} from '../../../components/form/TextField';
 import {ButtonRow} from '../../../components/layout/ButtonRow';
 import {Screen} from '../../../components/layout/Screen';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {MoneyText} from '../../../components/MoneyText';
+import {TextButton} from '../../../components/TextButton';
 import {layout} from '../../../styles/layout';
+import {spacing} from '../../../styles/theme';
 import {calculateItemTotal} from '../ItemRow';
+import {SubmissionDateField} from '../SubmissionDateField';
+import {FieldErrorSummary} from './FieldErrorSummary';
 import {GuideFields, IDENTIFIER_INPUT_PROPS} from './GuideFields';
 import {ItemsEditor} from './ItemsEditor';
 import {useGuideForm} from './useGuideForm';
+import type {GuideFormSource} from './useGuideWrite';
+import {usePatientAutofill} from './usePatientAutofill';
 
-interface GuideFormProps {
-  guide?: Guide;
-  prefill?: Partial<CreateGuideRequest>;
-}
-
-export const GuideForm = ({guide, prefill = {}}: GuideFormProps) => {
+export const GuideForm = (source: GuideFormSource) => {
   const {t} = useTranslation();
-  const {control, isDraft, handleSave, handleSubmit, handleReload} =
-    useGuideForm(guide, prefill);
+  const {
+    form,
+    isNew,
+    isDraft,
+    handleSave,
+    handleSaveAndAdd,
+    handleSubmit,
+    handleReload,
+  } = useGuideForm(source);
+  const {control} = form;
+  const {patient, applyPatient} = usePatientAutofill(form);
   const items = useWatch({control, name: 'items'});
 
   const footer = (
     <>
       <FormError control={control} onReload={handleReload} />
-      <View style={layout.spacedRow}>
-        <AppText variant="caption">{t('common.total')}</AppText>
-        <MoneyText
-          variant="heading"
-          amount={toMoney(sumBy(items, calculateItemTotal))}
-        />
+      <FieldErrorSummary control={control} />
+      <View style={[layout.wrappingRow, styles.totalRow]}>
+        <View style={[layout.spacedRow, !isNew && layout.fill]}>
+          <AppText variant="caption">{t('common.total')}</AppText>
+          <MoneyText
+            variant="heading"
+            amount={toMoney(sumBy(items, calculateItemTotal))}
+          />
+        </View>
+        {isNew && (
+          <View style={styles.saveAndAdd}>
+            <TextButton
+              label={t('guideEdit.saveAndAdd')}
+              onPress={handleSaveAndAdd}
+            />
+          </View>
+        )}
       </View>
       {isDraft ? (
         <ButtonRow>
@@ -57,11 +76,14 @@ export const GuideForm = ({guide, prefill = {}}: GuideFormProps) => {
 
   return (
     <Screen
-      title={t(guide ? 'guideEdit.editTitle' : 'guideEdit.newTitle')}
+      title={t(isNew ? 'guideEdit.newTitle' : 'guideEdit.editTitle')}
       footer={footer}>
       <ScrollContent>
-        <GuideFields control={control} />
-        <ItemsEditor control={control} />
+        <GuideFields form={form} onSelectPatient={applyPatient} />
+        <ItemsEditor
+          control={control}
+          previousCodes={patient?.procedureCodes}
+        />
         <Card>
           <TextField
             control={control}
@@ -71,15 +93,16 @@ export const GuideForm = ({guide, prefill = {}}: GuideFormProps) => {
             {...IDENTIFIER_INPUT_PROPS}
           />
           {isDraft && (
-            <DateField
-              control={control}
-              name="submittedOn"
-              label={t('guides.fields.submittedOn')}
-              hint={t('guides.submittedOnHint')}
-            />
+            <SubmissionDateField control={control} name="submittedOn" />
           )}
         </Card>
       </ScrollContent>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  totalRow: {justifyContent: 'space-between'},
+  // The touch target overlaps the footer's gaps, which leaves more of the form above the keyboard.
+  saveAndAdd: {marginVertical: -spacing.sm},
+});

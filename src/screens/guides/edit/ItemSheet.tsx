@@ -1,8 +1,12 @@
+import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   guideItemSchema,
   type GuideItemRequest,
 } from '../../../../domain/api/guides';
+import type {ProcedureSuggestion} from '../../../../domain/api/suggestions';
 import {Button} from '../../../components/Button';
 import {FieldRow} from '../../../components/form/FieldRow';
 import {MoneyField} from '../../../components/form/MoneyField';
@@ -10,6 +14,8 @@ import {TextField} from '../../../components/form/TextField';
 import {FormSheet} from '../../../components/overlay/FormSheet';
 import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
 import {IDENTIFIER_INPUT_PROPS} from './GuideFields';
+import {ProcedureSuggestions} from './ProcedureSuggestions';
+import {useProcedureSuggestions} from './useProcedureSuggestions';
 
 const EMPTY_ITEM: GuideItemRequest = {
   procedureCode: '',
@@ -21,6 +27,8 @@ const EMPTY_ITEM: GuideItemRequest = {
 interface ItemSheetProps {
   /** The item to edit; undefined adds one. */
   item?: GuideItemRequest;
+  /** Selects the prices of the suggestions. Empty when the guide has no agreement yet. */
+  agreementId: string;
   onSave: (item: GuideItemRequest) => void;
   onRemove?: () => void;
   onClose: () => void;
@@ -28,14 +36,34 @@ interface ItemSheetProps {
 
 export const ItemSheet = ({
   item,
+  agreementId,
   onSave,
   onRemove,
   onClose,
 }: ItemSheetProps) => {
   const {t} = useTranslation();
-  const {control, createSubmitHandler} = useSchemaForm(
+  const {control, createSubmitHandler, getValues, reset} = useSchemaForm(
     guideItemSchema,
     item ?? EMPTY_ITEM,
+  );
+  const [searchField, setSearchField] = useState<
+    'procedureCode' | 'description'
+  >();
+  const typedValues = useWatch({control});
+  const searchText = (searchField && typedValues[searchField]?.trim()) ?? '';
+  const procedures = useProcedureSuggestions(agreementId, searchText);
+
+  const applyProcedure = (procedure: ProcedureSuggestion) => {
+    const unitPrice = procedure.unitPrice ?? getValues('unitPrice');
+    reset({...getValues(), ...procedure, unitPrice}, {keepDefaultValues: true});
+    setSearchField(undefined);
+  };
+  const suggestions = searchText !== '' && (
+    <ProcedureSuggestions
+      procedures={procedures}
+      icon={ArrowUpLeft}
+      onSelect={applyProcedure}
+    />
   );
 
   const handleSubmit = createSubmitHandler(values => {
@@ -67,13 +95,17 @@ export const ItemSheet = ({
         control={control}
         name="procedureCode"
         label={t('guides.fields.procedureCode')}
+        onChange={() => setSearchField('procedureCode')}
         {...IDENTIFIER_INPUT_PROPS}
       />
+      {searchField === 'procedureCode' && suggestions}
       <TextField
         control={control}
         name="description"
         label={t('guides.fields.description')}
+        onChange={() => setSearchField('description')}
       />
+      {searchField === 'description' && suggestions}
       <FieldRow>
         <TextField
           control={control}

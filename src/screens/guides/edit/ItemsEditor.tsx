@@ -1,4 +1,9 @@
-import {useFieldArray, useFormState, type Control} from 'react-hook-form';
+import {
+  useFieldArray,
+  useFormState,
+  useWatch,
+  type Control,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {GuideItemRequest} from '../../../../domain/api/guides';
@@ -9,8 +14,18 @@ import {RowGroup} from '../../../components/RowGroup';
 import {ItemRow} from '../ItemRow';
 import type {GuideFormValues} from './guideFormValues';
 import {ItemSheet} from './ItemSheet';
+import {QuickItems} from './QuickItems';
 
-export const ItemsEditor = ({control}: {control: Control<GuideFormValues>}) => {
+interface ItemsEditorProps {
+  control: Control<GuideFormValues>;
+  /** The procedure codes of the patient's previous guide. */
+  previousCodes?: string[];
+}
+
+export const ItemsEditor = ({
+  control,
+  previousCodes = [],
+}: ItemsEditorProps) => {
   const {t} = useTranslation();
   const openOverlay = useOverlay();
   const {fields, append, update, remove} = useFieldArray({
@@ -19,11 +34,15 @@ export const ItemsEditor = ({control}: {control: Control<GuideFormValues>}) => {
     keyName: 'key',
   });
   const errors = useFormState({control, name: 'items'}).errors.items;
+  const agreementId = useWatch({control, name: 'agreementId'});
 
+  const appendItem = (item: GuideItemRequest) =>
+    append(item, {shouldFocus: false});
   const addItem = () =>
     openOverlay(close => (
       <ItemSheet
-        onSave={item => append(item, {shouldFocus: false})}
+        agreementId={agreementId}
+        onSave={appendItem}
         onClose={close}
       />
     ));
@@ -31,6 +50,7 @@ export const ItemsEditor = ({control}: {control: Control<GuideFormValues>}) => {
     openOverlay(close => (
       <ItemSheet
         item={item}
+        agreementId={agreementId}
         onSave={edited => update(index, edited)}
         onRemove={() => remove(index)}
         onClose={close}
@@ -41,10 +61,7 @@ export const ItemsEditor = ({control}: {control: Control<GuideFormValues>}) => {
     <Card
       title={t('guides.items')}
       action={{label: t('guideEdit.addItem'), onPress: addItem}}>
-      <FieldMessage
-        error={errors?.message}
-        hint={fields.length === 0 ? t('guideEdit.noItems') : undefined}
-      />
+      <FieldMessage error={errors?.message} />
       {fields.length > 0 && (
         <RowGroup>
           {fields.map(({key, ...item}, index) => {
@@ -64,6 +81,11 @@ export const ItemsEditor = ({control}: {control: Control<GuideFormValues>}) => {
           })}
         </RowGroup>
       )}
+      <QuickItems
+        control={control}
+        previousCodes={previousCodes}
+        onAdd={appendItem}
+      />
     </Card>
   );
 };

@@ -13,11 +13,10 @@ export const guideFormSchema = createGuideSchema.extend({
 
 export type GuideFormValues = z.input<typeof guideFormSchema>;
 
-/** Builds form values from a saved guide or from the prefilled fields of a new one. */
-export const toFormValues = (
+/** Picks the fields of a write from a saved guide, form values or the prefill of a new guide. */
+export const toGuideFields = (
   guide: Guide | Partial<CreateGuideRequest>,
-  today: IsoDate,
-): GuideFormValues => ({
+): CreateGuideRequest => ({
   number: guide.number ?? '',
   payerNumber: guide.payerNumber ?? '',
   agreementId: guide.agreementId ?? '',
@@ -25,10 +24,9 @@ export const toFormValues = (
   companyId: guide.companyId ?? null,
   patientName: guide.patientName ?? '',
   patientCard: guide.patientCard ?? '',
-  serviceDate: guide.serviceDate ?? today,
+  serviceDate: guide.serviceDate ?? '',
   attachmentId: guide.attachmentId ?? null,
   source: guide.source ?? 'manual',
-  submittedOn: today,
   items: (guide.items ?? []).map(
     ({id, procedureCode, description, quantity, unitPrice}) => ({
       id,
@@ -38,6 +36,15 @@ export const toFormValues = (
       unitPrice,
     }),
   ),
+});
+
+export const toFormValues = (
+  guide: Guide | Partial<CreateGuideRequest>,
+  today: IsoDate,
+): GuideFormValues => ({
+  ...toGuideFields(guide),
+  serviceDate: guide.serviceDate ?? today,
+  submittedOn: today,
 });
 
 /** Three-way merge by field: the user's changes to `base` win, and `latest` supplies the rest. */

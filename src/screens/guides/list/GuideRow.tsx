@@ -1,24 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {GuideListItem} from '../../../../domain/api/lists';
+import {Checkbox} from '../../../components/Checkbox';
+import {Notice} from '../../../components/Notice';
 import {RecordRow} from '../../../components/RecordRow';
 import {useAppNavigation} from '../../../routes/stack';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {joinDetails} from '../../../shared/utils/joinDetails';
 import {ROUTES} from '../../../shared/utils/routes';
+import {spacing} from '../../../styles/theme';
 import {OverdueLabel} from '../OverdueLabel';
 import {StatusBadge} from '../StatusBadge';
+import type {DraftSelection} from './useDraftSelection';
 
-export const GuideRow = ({guide}: {guide: GuideListItem}) => {
+interface GuideRowProps {
+  guide: GuideListItem;
+  selection?: DraftSelection;
+}
+
+export const GuideRow = ({guide, selection}: GuideRowProps) => {
+  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatShortDate} = useFormat();
+  const openGuide = () =>
+    navigation.navigate(ROUTES.GuideDetail, {guideId: guide.id});
+  const rowProps = {
+    title: guide.patientName,
+    details: joinDetails(
+      guide.number,
+      guide.agreementName,
+      formatShortDate(guide.serviceDate),
+    ),
+    amount: guide.amount,
+  };
+
+  if (selection?.isSelecting) {
+    const failure = selection.failures[guide.id];
+    return (
+      <>
+        <Checkbox
+          isChecked={selection.isSelected(guide.id)}
+          onChange={isChecked => selection.setSelected(guide.id, isChecked)}>
+          <RecordRow {...rowProps} />
+        </Checkbox>
+        {failure !== undefined && (
+          <View style={styles.failure}>
+            <Notice
+              message={failure}
+              action={{label: t('guides.selection.open'), onPress: openGuide}}
+            />
+          </View>
+        )}
+      </>
+    );
+  }
   return (
     <RecordRow
-      title={guide.patientName}
-      details={joinDetails(
-        guide.number,
-        guide.agreementName,
-        formatShortDate(guide.serviceDate),
-      )}
-      amount={guide.amount}
+      {...rowProps}
       status={
         <>
           {guide.overdue && guide.dueDate !== null && (
@@ -27,9 +65,11 @@ export const GuideRow = ({guide}: {guide: GuideListItem}) => {
           <StatusBadge status={guide.status} />
         </>
       }
-      onPress={() =>
-        navigation.navigate(ROUTES.GuideDetail, {guideId: guide.id})
-      }
+      onPress={openGuide}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  failure: {paddingBottom: spacing.md},
+});

@@ -10,5 +10,9 @@ export const auth = {
     title: 'Sign out?',
     message:
       'Patient data is removed from this device. Your organization keeps its records.',
+    unsyncedMessage_one:
+      '{{count, number}} draft or note has not synced. Signing out deletes it for good, with all patient data on this device.',
+    unsyncedMessage_other:
+      '{{count, number}} drafts and notes have not synced. Signing out deletes them for good, with all patient data on this device.',
   },
 };

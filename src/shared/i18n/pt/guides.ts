@@ -10,6 +10,7 @@ export const guides: typeof english = {
       'Cadastre as guias que você envia aos convênios e acompanhe cada uma até o pagamento.',
     noMatchesTitle: 'Nenhuma guia encontrada',
     noMatchesMessage: 'Tente outra busca ou limpe um filtro.',
+    manyMatches: 'Muitas guias encontradas. Digite mais para refinar.',
     searchPlaceholder: 'Paciente, guia ou médico',
     status: 'Situação',
     allStatuses: 'Todas as situações',
@@ -20,6 +21,24 @@ export const guides: typeof english = {
     submit: 'Enviar',
     submitted: 'Guia enviada',
     submittedOnHint: 'O prazo de pagamento conta a partir deste dia.',
+    selection: {
+      start: 'Selecionar',
+      title: 'Rascunhos',
+      selectAll: 'Selecionar todos',
+      selectFirst: 'Selecionar os {{total, number}} primeiros',
+      emptyTitle: 'Nenhum rascunho para enviar',
+      emptyMessage:
+        'As guias salvas como rascunho aparecem aqui, para você enviar de uma vez.',
+      submit_one: 'Enviar {{count, number}} guia',
+      submit_other: 'Enviar {{count, number}} guias',
+      submitTitle: 'Enviar rascunhos',
+      submitted_one: '{{count, number}} guia enviada',
+      submitted_other: '{{count, number}} guias enviadas',
+      partlySubmitted:
+        'Guias enviadas: {{submitted, number}} de {{total, number}}',
+      unsynced: 'Este rascunho tem alterações que não sincronizaram.',
+      open: 'Abrir',
+    },
     fields: {
       number: 'Número da guia',
       payerNumber: 'Número na operadora',
@@ -31,6 +50,7 @@ export const guides: typeof english = {
       description: 'Descrição',
       quantity: 'Quantidade',
       unitPrice: 'Valor unitário',
+      photo: 'Foto',
     },
   },
 };
