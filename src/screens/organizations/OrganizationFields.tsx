@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Field} from '../../components/form/Field';
 import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
+import {TaxIdField} from '../registry/TaxIdField';
 import {useRegionalLabels} from './useRegionalLabels';
 
 interface OrganizationFieldsProps {
@@ -35,13 +36,7 @@ export const OrganizationFields = ({
         label={t('organizations.name')}
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="taxId"
-        label={t('common.taxId')}
-        hint={t('common.taxIdHint')}
-        autoCapitalize="characters"
-      />
+      <TaxIdField control={control} name="taxId" />
       {fixedCurrency ? (
         <Field {...currencyProps}>
           <AppText variant="large">{currencies[fixedCurrency]}</AppText>

@@ -4,6 +4,7 @@ import type {RegistryKind, RegistryRequest} from '../../../domain/api/registry';
 import {FieldRow} from '../../components/form/FieldRow';
 import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
+import {TaxIdField} from './TaxIdField';
 import {useSelectableOptions} from './useSelectableOptions';
 
 interface FieldsProps {
@@ -20,13 +21,7 @@ const CompanyFields = ({control}: FieldsProps) => {
         label={t('registry.name')}
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="taxId"
-        label={t('common.taxId')}
-        hint={t('common.taxIdHint')}
-        autoCapitalize="characters"
-      />
+      <TaxIdField control={control} name="taxId" />
     </>
   );
 };
