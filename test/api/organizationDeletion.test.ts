@@ -19,6 +19,7 @@ const createPopulatedClinic = async patientName => {
     companyId: company.id,
     attachmentId: photo.id,
   });
+  await clinic.api.post(`/guides/${guide.id}/notes`, {text: patientName});
   const batch = await runStatement(
     clinic,
     `Guia;Paciente;Valor pago;Valor glosado\n${guide.number};${patientName};170,00;80,00\nTotal;;170,00;80,00`,

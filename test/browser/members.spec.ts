@@ -153,6 +153,8 @@ test('a removed member’s device drops the organization’s data', async ({
   await openClinic(page, clinic, staff.session.user);
   await openTab(page, 'Guides');
   await expect(getText(page, 'Conceição Ferreira')).toBeVisible();
+  const readStorage = () => page.evaluate('JSON.stringify(localStorage)');
+  await expect.poll(readStorage).toContain('Conceição');
 
   await clinic.api.delete(getMemberPath(staff));
   await openTab(page, 'Reports');
@@ -161,6 +163,7 @@ test('a removed member’s device drops the organization’s data', async ({
     getText(page, 'You no longer have access to Clínica Aurora'),
   ).toBeVisible();
   await expect(page.getByText('Conceição Ferreira')).toHaveCount(0);
+  await expect.poll(readStorage).not.toContain('Conceição');
 });
 
 test.describe('on a Portuguese device', () => {
