@@ -11,7 +11,10 @@ export default defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   use: {
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-fake-device-for-media-stream'],
+    },
     viewport: {width: 390, height: 844},
     locale: 'en-US',
     timezoneId: 'America/Sao_Paulo',

@@ -1,6 +1,21 @@
 import axios, {AxiosError} from 'axios';
 import {AppError} from '../../domain/errors';
 
+/** Rejects as the real adapters do when `config.timeout` elapses or `config.signal` aborts. */
+const waitForResponse = (response, {timeout, signal}) =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('Request timed out')),
+      timeout,
+    );
+    signal?.addEventListener('abort', () =>
+      reject(new Error('Request aborted')),
+    );
+    Promise.resolve(response)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+
 /**
  * Replaces the network with in-memory `handlers`, keyed like "GET /guides". A handler receives
  * `{body, params, headers}` and returns the response body, or throws an AppError to refuse.
@@ -27,7 +42,7 @@ export const installFakeApi = handlers => {
     try {
       return {
         status: 200,
-        data: await handlers[route](request),
+        data: await waitForResponse(handlers[route](request), config),
         headers: {},
         config,
       };

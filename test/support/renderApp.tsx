@@ -35,6 +35,7 @@ export const renderApp = ({
   services = createFakeServices(),
 } = {}) => {
   const requests = installFakeApi({
+    'GET /health': () => ({}),
     'POST /auth/google': () => SESSION,
     'GET /organizations': () => buildPage([ORGANIZATION]),
     'GET /agreements': () => buildPage(),

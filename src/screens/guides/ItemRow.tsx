@@ -5,6 +5,9 @@ import {MoneyText} from '../../components/MoneyText';
 import {useFormat} from '../../shared/hooks/useFormat';
 import {joinDetails} from '../../shared/utils/joinDetails';
 
+/** Stands for a value that was not read from a photo. */
+const MISSING_VALUE = '?';
+
 export const calculateItemTotal = (item: GuideItemRequest): Cents =>
   Number(item.quantity) * toCents(item.unitPrice);
 
@@ -19,12 +22,17 @@ export const ItemRow = ({
   const {description, procedureCode, quantity, unitPrice} = item;
   return (
     <ListRow
-      title={description || procedureCode}
+      title={description || procedureCode || MISSING_VALUE}
       subtitle={joinDetails(
-        description && procedureCode,
-        `${quantity} × ${formatMoney(unitPrice)}`,
+        description && (procedureCode || MISSING_VALUE),
+        `${quantity || MISSING_VALUE} × ${unitPrice ? formatMoney(unitPrice) : MISSING_VALUE}`,
       )}
-      trailing={<MoneyText amount={toMoney(calculateItemTotal(item))} />}
+      trailing={
+        quantity !== '' &&
+        unitPrice !== '' && (
+          <MoneyText amount={toMoney(calculateItemTotal(item))} />
+        )
+      }
       onPress={onPress}
     />
   );

@@ -56,6 +56,7 @@ export const openGuide = async (page, guide) => {
 
 export const openNewGuideForm = async page => {
   await tapButton(page, 'Add guide');
+  await tapButton(page, /^Manual/);
 };
 
 export const addItem = async (page, {procedureCode, quantity, unitPrice}) => {

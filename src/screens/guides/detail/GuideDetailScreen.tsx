@@ -6,6 +6,7 @@ import {useGetGuideQuery, useListNotesQuery} from '../../../network/guidesApi';
 import type {ScreenProps} from '../../../routes/stack';
 import {useAppSelector} from '../../../shared/redux/hooks';
 import {selectQueuedDraft} from '../../../shared/redux/queueSlice';
+import {PhotoCard} from '../../capture/viewer/PhotoCard';
 import {QueuedDraftDetail} from '../queue/QueuedDraftDetail';
 import {useListedGuide} from '../useListedGuide';
 import {DetailsCard} from './DetailsCard';
@@ -46,6 +47,7 @@ const SavedGuideDetail = ({guideId}: {guideId: string}) => {
             <ItemsCard items={guide.items} />
             <PaymentsCard guide={guide} />
             <DetailsCard guide={guide} />
+            {guide.mediaKey && <PhotoCard mediaKey={guide.mediaKey} />}
             <TimelineCard events={guide.timeline} />
           </>
         )}

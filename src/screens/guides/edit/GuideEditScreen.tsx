@@ -12,7 +12,7 @@ import {selectQueuedDraft} from '../../../shared/redux/queueSlice';
 import {GuideForm} from './GuideForm';
 
 export const GuideEditScreen = ({route}: ScreenProps<'GuideEdit'>) => {
-  const {guideId, prefill} = route.params;
+  const {guideId, prefill, photo} = route.params;
   const {t} = useTranslation();
   const companyId = useAppSelector(selectCompanyId);
   // Read once, so that the form stays mounted when the draft syncs in the background.
@@ -34,6 +34,10 @@ export const GuideEditScreen = ({route}: ScreenProps<'GuideEdit'>) => {
     );
   }
   return (
-    <GuideForm guide={query.currentData} prefill={{companyId, ...prefill}} />
+    <GuideForm
+      guide={query.currentData}
+      prefill={{companyId, attachmentId: photo?.attachment.id, ...prefill}}
+      photo={photo}
+    />
   );
 };

@@ -10,6 +10,7 @@ import {TextField} from '../../../components/form/TextField';
 import {RegistryField} from '../../registry/RegistryField';
 import type {GuideFormValues} from './guideFormValues';
 import {PatientSuggestions} from './PatientSuggestions';
+import type {FieldWarnings} from './useExtraction';
 
 /** Guide and card numbers are mostly digits but may hold letters. */
 export const IDENTIFIER_INPUT_PROPS = {
@@ -19,11 +20,16 @@ export const IDENTIFIER_INPUT_PROPS = {
 
 interface GuideFieldsProps {
   form: UseFormReturn<GuideFormValues>;
+  warnings: FieldWarnings;
   onSelectPatient: (patient: PatientSuggestion) => void;
 }
 
 /** The patient comes before the fields that a suggestion fills, which keeps the suggestions above the keyboard. */
-export const GuideFields = ({form, onSelectPatient}: GuideFieldsProps) => {
+export const GuideFields = ({
+  form,
+  warnings,
+  onSelectPatient,
+}: GuideFieldsProps) => {
   const {t} = useTranslation();
   const {control, getValues, setFocus} = form;
   const [isSuggesting, setIsSuggesting] = useState(false);
@@ -40,6 +46,7 @@ export const GuideFields = ({form, onSelectPatient}: GuideFieldsProps) => {
         <TextField
           control={control}
           name="number"
+          warning={warnings.number}
           label={t('guides.fields.number')}
           autoFocus={!getValues('number') && !getValues('attachmentId')}
           enterKeyHint="next"
@@ -50,12 +57,14 @@ export const GuideFields = ({form, onSelectPatient}: GuideFieldsProps) => {
         <DateField
           control={control}
           name="serviceDate"
+          warning={warnings.serviceDate}
           label={t('guides.fields.serviceDate')}
         />
       </FieldRow>
       <TextField
         control={control}
         name="patientName"
+        warning={warnings.patientName}
         label={t('guides.fields.patientName')}
         autoCapitalize="words"
         enterKeyHint="next"
@@ -69,12 +78,18 @@ export const GuideFields = ({form, onSelectPatient}: GuideFieldsProps) => {
       <TextField
         control={control}
         name="patientCard"
+        warning={warnings.patientCard}
         label={t('guides.fields.patientCard')}
         onChange={() => setIsSuggesting(false)}
         {...IDENTIFIER_INPUT_PROPS}
       />
       <FieldRow>
-        <RegistryField control={control} name="agreementId" kind="agreements" />
+        <RegistryField
+          control={control}
+          name="agreementId"
+          warning={warnings.agreementId}
+          kind="agreements"
+        />
         <RegistryField
           control={control}
           name="companyId"
@@ -82,7 +97,12 @@ export const GuideFields = ({form, onSelectPatient}: GuideFieldsProps) => {
           nullLabel={t('guideEdit.doctorsCompany')}
         />
       </FieldRow>
-      <RegistryField control={control} name="doctorId" kind="doctors" />
+      <RegistryField
+        control={control}
+        name="doctorId"
+        warning={warnings.doctorId}
+        kind="doctors"
+      />
     </Card>
   );
 };

@@ -14,6 +14,7 @@ import {TextField} from '../../../components/form/TextField';
 import {FormSheet} from '../../../components/overlay/FormSheet';
 import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
 import {IDENTIFIER_INPUT_PROPS} from './GuideFields';
+import type {ItemField} from './guideFormValues';
 import {ProcedureSuggestions} from './ProcedureSuggestions';
 import {useProcedureSuggestions} from './useProcedureSuggestions';
 
@@ -27,6 +28,8 @@ const EMPTY_ITEM: GuideItemRequest = {
 interface ItemSheetProps {
   /** The item to edit; undefined adds one. */
   item?: GuideItemRequest;
+  /** Highlighted until their values change. */
+  uncertainFields?: ItemField[];
   /** Selects the prices of the suggestions. Empty when the guide has no agreement yet. */
   agreementId: string;
   onSave: (item: GuideItemRequest) => void;
@@ -36,6 +39,7 @@ interface ItemSheetProps {
 
 export const ItemSheet = ({
   item,
+  uncertainFields = [],
   agreementId,
   onSave,
   onRemove,
@@ -66,6 +70,14 @@ export const ItemSheet = ({
     />
   );
 
+  const getWarning = (name: ItemField) => {
+    if (uncertainFields.includes(name) && typedValues[name] === item?.[name]) {
+      return t(
+        typedValues[name] === '' ? 'photo.unread' : 'photo.lowConfidence',
+      );
+    }
+  };
+
   const handleSubmit = createSubmitHandler(values => {
     onSave(values);
     onClose();
@@ -94,6 +106,7 @@ export const ItemSheet = ({
       <TextField
         control={control}
         name="procedureCode"
+        warning={getWarning('procedureCode')}
         label={t('guides.fields.procedureCode')}
         onChange={() => setSearchField('procedureCode')}
         {...IDENTIFIER_INPUT_PROPS}
@@ -102,6 +115,7 @@ export const ItemSheet = ({
       <TextField
         control={control}
         name="description"
+        warning={getWarning('description')}
         label={t('guides.fields.description')}
         onChange={() => setSearchField('description')}
       />
@@ -110,6 +124,7 @@ export const ItemSheet = ({
         <TextField
           control={control}
           name="quantity"
+          warning={getWarning('quantity')}
           label={t('guides.fields.quantity')}
           inputMode="numeric"
           selectTextOnFocus
@@ -117,6 +132,7 @@ export const ItemSheet = ({
         <MoneyField
           control={control}
           name="unitPrice"
+          warning={getWarning('unitPrice')}
           label={t('guides.fields.unitPrice')}
         />
       </FieldRow>

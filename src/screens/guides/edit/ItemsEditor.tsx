@@ -5,14 +5,13 @@ import {
   type Control,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {GuideItemRequest} from '../../../../domain/api/guides';
 import {Card} from '../../../components/Card';
 import {FieldMessage} from '../../../components/form/Field';
 import {useOverlay} from '../../../components/overlay/OverlayProvider';
 import {RowGroup} from '../../../components/RowGroup';
-import {ItemRow} from '../ItemRow';
-import type {GuideFormValues} from './guideFormValues';
+import {EditableItem} from './EditableItem';
+import type {GuideFormItem, GuideFormValues} from './guideFormValues';
 import {ItemSheet} from './ItemSheet';
 import {QuickItems} from './QuickItems';
 
@@ -46,10 +45,11 @@ export const ItemsEditor = ({
         onClose={close}
       />
     ));
-  const editItem = (item: GuideItemRequest, index: number) =>
+  const editItem = ({uncertainFields, ...item}: GuideFormItem, index: number) =>
     openOverlay(close => (
       <ItemSheet
         item={item}
+        uncertainFields={uncertainFields}
         agreementId={agreementId}
         onSave={edited => update(index, edited)}
         onRemove={() => remove(index)}
@@ -68,15 +68,15 @@ export const ItemsEditor = ({
             const {procedureCode, description, quantity, unitPrice} =
               errors?.[index] ?? {};
             return (
-              <View key={key}>
-                <ItemRow item={item} onPress={() => editItem(item, index)} />
-                <FieldMessage
-                  error={
-                    (procedureCode ?? description ?? quantity ?? unitPrice)
-                      ?.message
-                  }
-                />
-              </View>
+              <EditableItem
+                key={key}
+                item={item}
+                error={
+                  (procedureCode ?? description ?? quantity ?? unitPrice)
+                    ?.message
+                }
+                onPress={() => editItem(item, index)}
+              />
             );
           })}
         </RowGroup>

@@ -1,16 +1,33 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import {dateSchema} from '../../../../domain/api/common';
 import {
   createGuideSchema,
+  guideItemSchema,
+  MAX_ITEM_COUNT,
   type CreateGuideRequest,
   type Guide,
 } from '../../../../domain/api/guides';
 import type {IsoDate} from '../../../../domain/dates';
 
+export const ITEM_FIELDS = [
+  'procedureCode',
+  'description',
+  'quantity',
+  'unitPrice',
+] as const;
+
+const formItemSchema = guideItemSchema.extend({
+  /** The fields that a photo supplied with low confidence or not at all. Never sent to the server. */
+  uncertainFields: z.array(z.enum(ITEM_FIELDS)).optional(),
+});
+
 export const guideFormSchema = createGuideSchema.extend({
+  items: z.array(formItemSchema).max(MAX_ITEM_COUNT),
   submittedOn: dateSchema,
 });
 
+export type ItemField = (typeof ITEM_FIELDS)[number];
+export type GuideFormItem = z.input<typeof formItemSchema>;
 export type GuideFormValues = z.input<typeof guideFormSchema>;
 
 /** Picks the fields of a write from a saved guide, form values or the prefill of a new guide. */

@@ -1,4 +1,5 @@
 import {auth} from './auth';
+import {capture} from './capture';
 import {check} from './check';
 import {common} from './common';
 import {dashboard} from './dashboard';
@@ -15,6 +16,7 @@ import {reports} from './reports';
 
 export const en = {
   ...auth,
+  ...capture,
   ...check,
   ...common,
   ...dashboard,
