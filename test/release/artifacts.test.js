@@ -4,7 +4,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const {test} = require('node:test');
 
-const ROOT_DIRECTORY = path.join(__dirname, '..');
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
 const resolvePath = (...segments) => path.resolve(ROOT_DIRECTORY, ...segments);
 const readJson = file => JSON.parse(fs.readFileSync(resolvePath(file), 'utf8'));
