@@ -1,4 +1,5 @@
 import {unlink} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker, {
   type PickerErrorCode,
@@ -17,6 +18,10 @@ export const photoService: PhotoService = {
         compressImageMaxHeight: MAX_PHOTO_SIDE,
         compressImageQuality: PHOTO_JPEG_QUALITY,
       });
+      // Android leaves a full-size copy in the picker's cache. On iOS that cache holds the result itself.
+      if (Platform.OS === 'android') {
+        await ImagePicker.clean();
+      }
       // `path` is a file URI on Android and a plain path on iOS.
       return {status: 'picked', uri: toFileUri(toFilePath(path))};
     } catch (error) {

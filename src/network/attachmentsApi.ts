@@ -4,6 +4,7 @@ import type {AppThunk} from '../shared/redux/store';
 import {isApiError, NETWORK_ERROR, type ApiError} from './apiError';
 
 const EXTRACTION_TIMEOUT_MS = 30_000;
+const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 const rethrowAsApiError = (error: unknown): never => {
   throw isApiError(error) ? error : NETWORK_ERROR;
@@ -53,9 +54,12 @@ export const downloadPhoto =
   (mediaKey: string): AppThunk<Promise<string>> =>
   (_dispatch, _getState, {httpClient, services}) => {
     const fetchPhoto = async (headers: Record<string, string>) => {
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
       const response = await fetch(`${services.apiUrl}/media/${mediaKey}`, {
         headers,
-      });
+        signal: controller.signal,
+      }).finally(() => clearTimeout(timer));
       if (!response.ok) {
         throw (await response.json()).error;
       }

@@ -20,12 +20,19 @@ const openCapture = async (page, clinic) => {
 const stopExtraction = page =>
   page.route('**/attachments/*/extract', route => route.fulfill({status: 503}));
 
+const attachUnreadPhoto = async (page, clinic) => {
+  await stopExtraction(page);
+  await openCapture(page, clinic);
+  await chooseFile(page, 'Gallery', SAMPLE_GUIDE_PATH);
+  await getButton(page, 'View photo').waitFor();
+};
+
+const getPhoto = page => page.getByRole('img', {name: 'Guide photo'});
+
 /** Opens the full-screen photo and waits until it is decoded. */
 const openPhoto = async page => {
   await tapButton(page, 'View photo');
-  const photo = page.getByRole('img', {name: 'Guide photo'});
-  await expect(photo).toHaveJSProperty('naturalWidth', 1600);
-  return photo;
+  await expect(getPhoto(page)).toHaveJSProperty('naturalWidth', 1600);
 };
 
 test('acceptance 6: a denied camera is explained, with Gallery and Manual', async ({
@@ -54,7 +61,8 @@ test('acceptance 7: without extraction, an empty form opens with the photo', asy
 
   await expect(getText(page, 'Could not read; fill in manually')).toBeVisible();
   await expect(getField(page, 'Guide number')).toBeEmpty();
-  await expect(await openPhoto(page)).toBeVisible();
+  await openPhoto(page);
+  await expect(getPhoto(page)).toBeVisible();
 });
 
 test('a photo goes through the real reader to a submitted guide', async ({
@@ -69,7 +77,8 @@ test('a photo goes through the real reader to a submitted guide', async ({
   await tapButton(page, 'Submit');
 
   await expect(page.getByTestId('guide-heading')).toContainText('Submitted');
-  await expect(await openPhoto(page)).toBeVisible();
+  await openPhoto(page);
+  await expect(getPhoto(page)).toBeVisible();
   expect((await clinic.api.get('/guides')).items).toMatchObject([
     {
       agreementName: 'Vitalis Saúde',
@@ -83,18 +92,34 @@ test('a photo goes through the real reader to a submitted guide', async ({
   ]);
 });
 
+test('a photo that fails to load is shown after Retry', async ({
+  page,
+  clinic,
+}) => {
+  await attachUnreadPhoto(page, clinic);
+  await page.route('**/media/*', route => route.abort(), {times: 1});
+  await tapButton(page, 'View photo');
+  await tapButton(page, 'Retry');
+  await expect(getPhoto(page)).toBeVisible();
+});
+
+test('leaving a form that holds only a photo asks first', async ({
+  page,
+  clinic,
+}) => {
+  await attachUnreadPhoto(page, clinic);
+  await tapButton(page, 'Back');
+  await expect(getText(page, 'Discard your changes?')).toBeVisible();
+});
+
 test.describe('the full-screen photo', () => {
   test.use({hasTouch: true});
 
   const getPhotoWidth = async page =>
-    Math.round(
-      (await page.getByRole('img', {name: 'Guide photo'}).boundingBox()).width,
-    );
+    Math.round((await getPhoto(page).boundingBox()).width);
 
   test.beforeEach(async ({page, clinic}) => {
-    await stopExtraction(page);
-    await openCapture(page, clinic);
-    await chooseFile(page, 'Gallery', SAMPLE_GUIDE_PATH);
+    await attachUnreadPhoto(page, clinic);
     await openPhoto(page);
     await expect.poll(() => getPhotoWidth(page)).toBe(390);
   });

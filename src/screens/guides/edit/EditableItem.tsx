@@ -26,6 +26,7 @@ export const EditableItem = ({item, error, onPress}: EditableItemProps) => {
       <View style={isHighlighted && getControlStyle({error, warning})}>
         <ItemRow item={item} onPress={onPress} />
       </View>
+      {/* The error of an empty field does not name the field, so the warning's text replaces it. */}
       <FieldMessage
         error={isIncomplete ? error && warning : error}
         warning={warning}

@@ -101,11 +101,13 @@ export const GuideForm = ({photo, ...source}: GuideFormProps) => {
       title={t(isNew ? 'guideEdit.newTitle' : 'guideEdit.editTitle')}
       actions={
         isNew && (
-          <IconButton
-            icon={Camera}
-            label={t('photo.fillFromPhoto')}
-            onPress={openCapture}
-          />
+          <View style={styles.headerAction}>
+            <IconButton
+              icon={Camera}
+              label={t('photo.fillFromPhoto')}
+              onPress={openCapture}
+            />
+          </View>
         )
       }
       footer={footer}>
@@ -145,6 +147,7 @@ export const GuideForm = ({photo, ...source}: GuideFormProps) => {
 };
 
 const styles = StyleSheet.create({
+  headerAction: {marginRight: -spacing.sm},
   totalRow: {justifyContent: 'space-between'},
   // The touch target overlaps the footer's gaps, which leaves more of the form above the keyboard.
   saveAndAdd: {marginVertical: -spacing.sm},
