@@ -6,6 +6,7 @@ import {ErrorBoundary} from './components/ErrorBoundary';
 import {ToastProvider} from './components/overlay/ToastProvider';
 import {RootNavigator} from './routes/RootNavigator';
 import {OfflinePrefetch} from './screens/guides/OfflinePrefetch';
+import {RefusalToast} from './screens/guides/queue/RefusalToast';
 import {LanguageProvider} from './shared/i18n/LanguageProvider';
 import {createAppStore} from './shared/redux/store';
 import {ServicesContext, type Services} from './shared/services';
@@ -22,6 +23,7 @@ export const App = ({services}: {services: Services}) => {
                 <ErrorBoundary onError={services.hideSplash}>
                   <RootNavigator />
                   <OfflinePrefetch />
+                  <RefusalToast />
                 </ErrorBoundary>
               </ToastProvider>
             </SafeAreaProvider>

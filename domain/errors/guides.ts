@@ -3,6 +3,10 @@ export const GUIDE_ERRORS = {
   guide_not_draft: [409, 'This guide has already been submitted.'],
   guide_is_draft: [409, 'Submit this guide first.'],
   guide_has_money: [409, 'Void this guide’s payments and rejections first.'],
+  already_recorded: [
+    409,
+    'Your first attempt was saved before the connection dropped, without these changes. Close this form and correct it on the guide.',
+  ],
   already_voided: [409, 'This entry has been voided.'],
   rejection_has_dispute: [409, 'A rejection with a dispute cannot be voided.'],
   dispute_already_open: [409, 'This rejection has an open dispute.'],

@@ -21,6 +21,8 @@ export const createTokenManager = (
   let cachedTokens: Tokens | null = null;
   /** Shared by concurrent requests, because a refresh token works only once. */
   let pendingRefresh: Promise<Tokens> | null = null;
+  /** Incremented on sign-out, so that a request in flight cannot use or change the next user's tokens. */
+  let sessionGeneration = 0;
 
   const getTokens = async () => {
     cachedTokens ??= await tokenStore.readTokens();
@@ -33,23 +35,31 @@ export const createTokenManager = (
   };
 
   const clearTokens = async () => {
+    sessionGeneration += 1;
+    pendingRefresh = null;
     await tokenStore.clearTokens();
     cachedTokens = null;
   };
 
   const refreshTokens = async (refreshToken: string): Promise<Tokens> => {
+    const generation = sessionGeneration;
     try {
       const {data} = await axios.post<Tokens>(
         '/auth/refresh',
         {refreshToken},
         {baseURL: apiUrl, timeout: REFRESH_TIMEOUT_MS},
       );
-      await saveTokens(data);
+      if (generation === sessionGeneration) {
+        await saveTokens(data);
+      }
       return data;
     } catch (error) {
       const apiError = toApiError(error);
       // A network or server failure leaves the session intact.
-      if (apiError.code === 'unauthenticated') {
+      if (
+        apiError.code === 'unauthenticated' &&
+        generation === sessionGeneration
+      ) {
         await clearTokens();
         onSessionExpired();
       }
@@ -60,11 +70,15 @@ export const createTokenManager = (
   };
 
   const sendWithToken: TokenManager['sendWithToken'] = async send => {
+    const generation = sessionGeneration;
     const sentTokens = await getTokens();
     try {
       return await send(sentTokens?.sessionToken);
     } catch (error) {
-      if (!hasErrorCode(error, 'unauthenticated')) {
+      if (
+        !hasErrorCode(error, 'unauthenticated') ||
+        generation !== sessionGeneration
+      ) {
         throw error;
       }
       if (!cachedTokens) {

@@ -157,6 +157,12 @@ describe('submitting drafts together', () => {
     expect((await clinic.api.get('/dashboard', OCTOBER)).billed).toBe('250.00');
   });
 
+  test('a repeated request reports no failure', async () => {
+    const drafts = [await clinic.createDraft()];
+    await submitDrafts(drafts);
+    expect(await submitDrafts(drafts)).toEqual({failures: []});
+  });
+
   test('a request takes at most 50 guides', async () => {
     const guides = Array(51).fill(await clinic.createDraft());
     await expect(submitDrafts(guides)).rejects.toMatchObject({

@@ -34,6 +34,7 @@ const createExpiredClient = async handlers => {
   });
   return {
     requests,
+    tokenManager,
     onSessionExpired,
     fetchGuides: () => client.sendRequest({url: '/guides'}),
   };
@@ -58,4 +59,19 @@ test('a network failure during the refresh keeps the session', async () => {
   const {fetchGuides, onSessionExpired} = await createExpiredClient({});
   await expect(fetchGuides()).rejects.toMatchObject({code: 'network'});
   expect(onSessionExpired).not.toHaveBeenCalled();
+});
+
+test('a request of a signed-out user is not retried with the next user’s token', async () => {
+  const {fetchGuides, tokenManager, requests} = await createExpiredClient({
+    'GET /guides': async () => {
+      await tokenManager.clearTokens();
+      await tokenManager.saveTokens({
+        sessionToken: 'other',
+        refreshToken: 'other',
+      });
+      throw new AppError('unauthenticated');
+    },
+  });
+  await expect(fetchGuides()).rejects.toMatchObject({code: 'unauthenticated'});
+  expect(requests).toHaveLength(1);
 });

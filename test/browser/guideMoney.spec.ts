@@ -7,6 +7,7 @@ import {
   tapButton,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
+import {dropNextResponse} from './support/guideActions';
 
 const returnToDashboard = async page => {
   await tapButton(page, 'Back');
@@ -55,4 +56,19 @@ test('an overpayment is recorded after confirmation', async ({page}) => {
   await tapButton(page, 'Record anyway');
 
   await expect(page.getByTestId('guide-heading')).toContainText('Paid');
+});
+
+test('an amount edited after a lost response is not reported as saved', async ({
+  page,
+}) => {
+  await dropNextResponse(page, '**/api/guides/*/payments');
+  await tapButton(page, 'Record payment');
+  await getField(page, 'Amount').fill('100');
+  await tapButton(page, 'Record payment');
+  await expect(getText(page, /^This needs a connection/)).toBeVisible();
+
+  await getField(page, 'Amount').fill('170');
+  await tapButton(page, 'Record payment');
+
+  await expect(getText(page, /^Your first attempt was saved/)).toBeVisible();
 });

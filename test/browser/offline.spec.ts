@@ -165,6 +165,25 @@ test('a cold start with a server that never answers shows cached data and its ag
   await expect(getCard(page, 'Items')).toContainText('Eletrocardiograma');
 });
 
+test('a search offline finds cached guides', async ({
+  page,
+  context,
+  clinic,
+}) => {
+  await clinic.createDraft();
+  await clinic.createDraft({patientName: 'Ana Lima'});
+  await openClinic(page, clinic);
+  await waitUntilStored(page, 'Ana Lima');
+  await context.setOffline(true);
+  await openTab(page, 'Guides');
+  await page.getByPlaceholder('Patient, guide number or doctor').fill('lima');
+
+  await expect(
+    getText(page, 'Searching only the guides saved on this device.'),
+  ).toBeVisible();
+  await expect(getButton(page, /Draft$/)).toHaveText([/Ana Lima/]);
+});
+
 test('a money action says that it needs a connection', async ({
   page,
   context,

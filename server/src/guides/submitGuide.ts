@@ -83,7 +83,18 @@ export const submitDrafts = (
   const failures = [];
   for (const {id, version} of guides) {
     try {
-      submitInSavepoint(db, scope, id, {version, submittedOn});
+      const guide = getRecord<Pick<Guide, 'status' | 'version'>>(
+        db,
+        scope,
+        'guides',
+        id,
+      );
+      // A request that is repeated after a lost response finds its own submission.
+      const isRepeat =
+        guide.status === 'submitted' && guide.version === version + 1;
+      if (!isRepeat) {
+        submitInSavepoint(db, scope, id, {version, submittedOn});
+      }
     } catch (error) {
       if (!(error instanceof AppError)) {
         throw error;

@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
+import {hasErrorCode} from '../../network/apiError';
 import {useFormat} from '../../shared/hooks/useFormat';
 import {useIsOffline} from '../../shared/hooks/useIsOffline';
 import {Notice} from '../Notice';
@@ -30,6 +31,9 @@ export const QueryStatus = ({query}: {query: QueryResult<unknown>}) => {
     ) : (
       <Skeleton />
     );
+  }
+  if (hasErrorCode(error, 'not_found')) {
+    return <Notice message={t('errors.not_found')} />;
   }
   if ((error || isOffline) && fulfilledTimeStamp) {
     const time = formatDateTime(new Date(fulfilledTimeStamp).toISOString());

@@ -1,13 +1,13 @@
-import {useListGuidesInfiniteQuery} from '../../network/listsApi';
 import {useListRegistryQuery} from '../../network/registryApi';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectOrganization} from '../../shared/redux/sessionSlice';
+import {useGuideList} from './list/useGuideList';
 
 const OrganizationQueries = () => {
   useListRegistryQuery('agreements');
   useListRegistryQuery('companies');
   useListRegistryQuery('doctors');
-  useListGuidesInfiniteQuery({total: 'optional'});
+  useGuideList({});
   return null;
 };
 

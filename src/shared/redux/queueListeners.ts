@@ -1,4 +1,5 @@
 import type {Note} from '../../../domain/api/notes';
+import {createErrorDetail} from '../../../domain/errors';
 import {api} from '../../network/api';
 import {isApiError, type ApiError} from '../../network/apiError';
 import {guidesApi} from '../../network/guidesApi';
@@ -25,8 +26,7 @@ const TRANSIENT_ERROR_CODES: ApiError['code'][] = [
   'unauthenticated',
 ];
 
-const isRefusal = (error: unknown, retryCount: number): error is ApiError =>
-  isApiError(error) &&
+const isRefusal = (error: ApiError, retryCount: number) =>
   !TRANSIENT_ERROR_CODES.includes(error.code) &&
   (error.code !== 'internal' || retryCount >= MAX_SERVER_ERROR_RETRY_COUNT);
 
@@ -80,7 +80,8 @@ const replayEntry =
       if (isUnchanged()) {
         dispatch(entrySynced(entry.id));
       }
-    } catch (error) {
+    } catch (cause) {
+      const error = isApiError(cause) ? cause : createErrorDetail('internal');
       if (!isRefusal(error, retryCount)) {
         return false;
       }
@@ -93,11 +94,13 @@ const replayEntry =
 
 /** Replays the queue in order, one request at a time, whenever it holds an entry that can be sent. */
 export const addQueueListeners = (startListening: StartListening) => {
+  let isReplaying = false;
   startListening({
-    predicate: (_action, state) => selectNextEntry(state) !== undefined,
+    predicate: (_action, state) =>
+      !isReplaying && selectNextEntry(state) !== undefined,
     effect: async (_action, listener) => {
       const {dispatch, getState} = listener;
-      listener.unsubscribe();
+      isReplaying = true;
       let retryCount = 0;
       let entry = selectNextEntry(getState());
       while (entry) {
@@ -115,7 +118,7 @@ export const addQueueListeners = (startListening: StartListening) => {
         }
         entry = selectNextEntry(getState());
       }
-      listener.subscribe();
+      isReplaying = false;
       dispatch(api.util.invalidateTags(['Ledger']));
     },
   });

@@ -53,6 +53,10 @@ export const queueSlice = createSlice({
   name: 'queue',
   initialState,
   reducers: {
+    queueReset: (_state, {payload: userId}: PayloadAction<string>) => ({
+      userId,
+      entries: [],
+    }),
     /** Appends the entry, or replaces the one with the same id at its index. */
     entryQueued: ({entries}, {payload}: PayloadAction<QueueEntry>) => {
       const index = entries.findIndex(entry => entry.id === payload.id);
@@ -84,7 +88,8 @@ export const queueSlice = createSlice({
   selectors: {selectQueue: state => state.entries},
 });
 
-export const {entryQueued, entrySynced, entryDiscarded} = queueSlice.actions;
+export const {queueReset, entryQueued, entrySynced, entryDiscarded} =
+  queueSlice.actions;
 export const {selectQueue} = queueSlice.selectors;
 
 /** The entries of the selected organization. */

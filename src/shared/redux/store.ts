@@ -35,7 +35,7 @@ import {
 import {filtersReset, filtersSlice} from './filtersSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {addQueueListeners} from './queueListeners';
-import {QUEUE_VERSION, queueSlice} from './queueSlice';
+import {QUEUE_VERSION, queueReset, queueSlice} from './queueSlice';
 import {
   membershipEnded,
   selectOrganization,
@@ -98,11 +98,15 @@ export interface ThunkExtra {
 /** Runs once the stored state is loaded. */
 const resumeSession = (): AppThunk => (dispatch, getState) => {
   const state = getState();
-  // The app can be killed between the write of the session and that of the cache.
+  const user = selectUser(state);
+  // The app can be killed between the writes of the session, the cache and the queue.
   if (state.cache.sessionKey !== selectSessionKey(state)) {
     dispatch(cacheReset(selectSessionKey(state)));
   }
-  if (selectUser(state)) {
+  if (user && state.queue.userId !== user.id) {
+    dispatch(queueReset(user.id));
+  }
+  if (user) {
     dispatch(healthCheckRequested());
   }
 };

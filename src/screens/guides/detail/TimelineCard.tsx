@@ -32,12 +32,17 @@ export const TimelineCard = ({events}: {events: GuideEvent[]}) => {
                 {!isLast && <View style={styles.connector} />}
               </View>
               <View style={[layout.fill, !isLast && styles.spaced]}>
-                <AppText variant="label">
-                  {joinDetails(
-                    t(`guideDetail.events.${event.type}`),
-                    event.amount && formatMoney(event.amount),
+                <View style={[layout.wrappingRow, styles.heading]}>
+                  <AppText variant="label" style={layout.shrink}>
+                    {joinDetails(
+                      t(`guideDetail.events.${event.type}`),
+                      event.amount && formatMoney(event.amount),
+                    )}
+                  </AppText>
+                  {event.status !== events[index - 1]?.status && (
+                    <StatusBadge status={event.status} />
                   )}
-                </AppText>
+                </View>
                 {event.reason !== null && <AppText>{event.reason}</AppText>}
                 <AppText variant="caption">
                   {joinDetails(
@@ -45,11 +50,6 @@ export const TimelineCard = ({events}: {events: GuideEvent[]}) => {
                     formatDateTime(event.createdAt),
                   )}
                 </AppText>
-              </View>
-              <View>
-                {event.status !== events[index - 1]?.status && (
-                  <StatusBadge status={event.status} />
-                )}
               </View>
             </View>
           );
@@ -61,6 +61,7 @@ export const TimelineCard = ({events}: {events: GuideEvent[]}) => {
 
 const styles = StyleSheet.create({
   event: {flexDirection: 'row', gap: spacing.md},
+  heading: {justifyContent: 'space-between', rowGap: 2},
   axis: {alignItems: 'center', gap: spacing.xs, paddingTop: 5},
   marker: {width: 10, height: 10, borderRadius: radii.pill},
   connector: {flex: 1, width: 2, backgroundColor: colors.divider},

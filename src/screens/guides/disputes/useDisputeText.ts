@@ -27,6 +27,9 @@ export const useDisputeText = ({
   const getReasonLabel = useReasonLabel();
   const organization = useAppSelector(selectOrganization);
   const item = findRejectedItem(guide, rejection);
+  // The payer's own wording takes precedence over the app's label for a reason code.
+  const reasonText =
+    rejection.reasonText && getReasonLabel({...rejection, reasonCode: null});
 
   const fieldLines = [
     [t('disputes.provider'), guide.companyName ?? organization?.name],
@@ -47,10 +50,7 @@ export const useDisputeText = ({
     [t('guideDetail.rejectedOn'), formatDate(rejection.rejectedOn)],
     [
       t('guideDetail.reason'),
-      joinCodeAndText(
-        rejection.reasonCode,
-        rejection.reasonText && getReasonLabel(rejection),
-      ),
+      joinCodeAndText(rejection.reasonCode, reasonText),
     ],
     [t('disputes.rejectedAmount'), formatMoney(rejection.amount)],
     [t('disputes.claimedAmount'), formatMoney(dispute.claimedAmount)],

@@ -15,7 +15,6 @@ import {ListSummary} from '../../../components/ListSummary';
 import {useOverlay} from '../../../components/overlay/OverlayProvider';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {TextButton} from '../../../components/TextButton';
-import {useListGuidesInfiniteQuery} from '../../../network/listsApi';
 import {useDebouncedValue} from '../../../shared/hooks/useDebouncedValue';
 import {useListFilter} from '../../../shared/hooks/useListFilter';
 import {useAppSelector} from '../../../shared/redux/hooks';
@@ -28,6 +27,7 @@ import {GuideRow} from './GuideRow';
 import {GuideToolbar} from './GuideToolbar';
 import {SubmitDraftsSheet} from './SubmitDraftsSheet';
 import {useDraftSelection} from './useDraftSelection';
+import {useGuideList} from './useGuideList';
 
 interface GuideBrowserProps {
   title: string;
@@ -54,12 +54,7 @@ export const GuideBrowser = ({
   const [filter, updateFilter] = useListFilter(initialFilter);
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const status = isSelecting ? 'draft' : filter.status;
-  const query = useListGuidesInfiniteQuery({
-    ...filter,
-    q,
-    status,
-    total: 'optional',
-  });
+  const {query, isLocalSearch} = useGuideList({...filter, q, status});
   const guides = query.currentData?.pages.flatMap(page => page.items) ?? [];
   const selectedDrafts = guides.filter(guide => selection.isSelected(guide.id));
 
@@ -111,11 +106,15 @@ export const GuideBrowser = ({
   const header = (
     <>
       {showsQueue && <QueueCards searchText={searchText} />}
-      <ListSummary
-        total={query.currentData?.pages[0].total}
-        unit="guides"
-        basis={filter.basis ?? 'billed'}
-      />
+      {isLocalSearch ? (
+        <AppText variant="caption">{t('offline.localSearch')}</AppText>
+      ) : (
+        <ListSummary
+          total={query.currentData?.pages[0].total}
+          unit="guides"
+          basis={filter.basis ?? 'billed'}
+        />
+      )}
       {isSelecting && guides.length > 0 && (
         <View style={styles.selectAll}>
           <Checkbox

@@ -30,7 +30,9 @@ export const NoteComposer = ({onAdd}: {onAdd: (text: string) => void}) => {
         value={text}
         onChangeText={setText}
         error={
-          isTooLong ? t('errors.too_long', {max: MAX_NOTE_LENGTH}) : undefined
+          isTooLong
+            ? t('notes.tooLong', {count: length - MAX_NOTE_LENGTH})
+            : undefined
         }
         style={styles.input}
       />

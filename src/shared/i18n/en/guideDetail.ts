@@ -116,6 +116,8 @@ export const guideDetail = {
       'Record what matters about this visit, such as a call to the payer. Your whole team can read it.',
     newNote: 'New note',
     counter: '{{length, number}} / {{max, number}}',
+    tooLong_one: 'Remove {{count, number}} character.',
+    tooLong_other: 'Remove {{count, number}} characters.',
     add: 'Add note',
   },
 };

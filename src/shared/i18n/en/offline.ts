@@ -4,6 +4,10 @@ export const offline = {
     guideUnavailable:
       'This guide’s items and history load when you are back online.',
     notesUnavailable: 'Earlier notes load when you are back online.',
+    localSearch: 'Searching only the guides saved on this device.',
+    refused_one: '{{count, number}} draft or note needs attention in Guides',
+    refused_other:
+      '{{count, number}} drafts and notes need attention in Guides',
     waiting: 'Waiting to sync',
     waitingHint: 'Saved on this device until you are back online.',
     needsAttention: 'Needs attention',

@@ -118,6 +118,8 @@ export const guideDetail: typeof english = {
       'Registre o que importa sobre este atendimento, como uma ligação ao convênio. Toda a equipe pode ler.',
     newNote: 'Nova nota',
     counter: '{{length, number}} / {{max, number}}',
+    tooLong_one: 'Remova {{count, number}} caractere.',
+    tooLong_other: 'Remova {{count, number}} caracteres.',
     add: 'Adicionar nota',
   },
 };

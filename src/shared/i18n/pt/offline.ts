@@ -6,6 +6,10 @@ export const offline: typeof english = {
     guideUnavailable:
       'Os itens e o histórico desta guia aparecem quando a conexão voltar.',
     notesUnavailable: 'As notas anteriores aparecem quando a conexão voltar.',
+    localSearch: 'Buscando só nas guias salvas neste aparelho.',
+    refused_one: '{{count, number}} rascunho ou nota requer atenção em Guias',
+    refused_other:
+      '{{count, number}} rascunhos e notas requerem atenção em Guias',
     waiting: 'A sincronizar',
     waitingHint: 'Fica neste aparelho até a conexão voltar.',
     needsAttention: 'Requer atenção',

@@ -3,6 +3,8 @@ export const guideErrors = {
   guide_not_draft: 'Esta guia já foi enviada.',
   guide_is_draft: 'Envie esta guia primeiro.',
   guide_has_money: 'Estorne antes os pagamentos e as glosas desta guia.',
+  already_recorded:
+    'A primeira tentativa foi salva antes de a conexão cair, sem estas alterações. Feche este formulário e corrija na guia.',
   already_voided: 'Este lançamento foi estornado.',
   rejection_has_dispute: 'Uma glosa com recurso não pode ser estornada.',
   dispute_already_open: 'Esta glosa tem um recurso aberto.',
