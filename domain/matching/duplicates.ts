@@ -1,30 +1,36 @@
 import {excludeVoided} from '../ledger/totals';
 import type {Ledger, LedgerEntry} from '../ledger/types';
-import type {Cents} from '../money';
+import {sumAmounts, type Cents} from '../money';
 import {sumPaid, sumRejected} from './effectiveLines';
 import type {StatementLine} from './types';
+
+/** Tells whether one of `lineAmounts`, or their sum, is the amount of one of `entries`. */
+const repeatsAny = (entries: {amount: Cents}[], lineAmounts: Cents[]) => {
+  const amounts = new Set(lineAmounts).add(sumAmounts(lineAmounts));
+  return entries.some(entry => amounts.has(entry.amount));
+};
 
 /** Tells whether one guide's `lines` repeat an entry that the user has not yet compared them with. */
 export const repeatsPostedAmount = (
   ledger: Ledger,
   lines: StatementLine[],
 ): boolean => {
+  const reviewedEntryCount = Math.min(
+    ...lines.map(line => line.decision.reviewedEntryCount ?? 0),
+  );
   const isUnreviewed = ({sequence}: LedgerEntry) =>
-    lines.some(line => sequence >= (line.decision.reviewedEntryCount ?? 0));
-  const isPaidByLines = ({amount}: {amount: Cents}) =>
-    amount === sumPaid(lines) || lines.some(line => line.paidAmount === amount);
-  const isRejectedByLines = ({amount}: LedgerEntry) =>
-    amount === sumRejected(lines) ||
-    lines.some(line => line.rejectedAmount === amount);
+    sequence >= reviewedEntryCount;
+  const payments = excludeVoided(ledger.payments).filter(isUnreviewed);
+  const rejections = excludeVoided(ledger.rejections).filter(isUnreviewed);
   return (
-    excludeVoided(ledger.payments)
-      .filter(isUnreviewed)
-      .some(
-        payment => isPaidByLines(payment) || payment.parts.some(isPaidByLines),
-      ) ||
-    excludeVoided(ledger.rejections)
-      .filter(isUnreviewed)
-      .some(isRejectedByLines)
+    repeatsAny(
+      payments.flatMap(payment => [payment, ...payment.parts]),
+      lines.map(line => line.paidAmount),
+    ) ||
+    repeatsAny(
+      rejections,
+      lines.map(line => line.rejectedAmount),
+    )
   );
 };
 

@@ -30,6 +30,7 @@ export const DECISION_ACTIONS = [
   'link',
   'submit',
   'post',
+  'postNew',
   'postPaymentOnly',
   'postAsRejected',
   'rejectRest',

@@ -147,6 +147,26 @@ describe.each([
     });
   });
 
+  test('postNew takes the repeat visits that a cumulative file adds', async () => {
+    await applyStatement(clinic, buildStatement('204790;50,00;0'));
+    await decideStatement(
+      buildStatement(...Array(3).fill('204790;50,00;0')),
+      [0],
+      'postNew',
+    );
+    expect((await getEntryAmounts()).paid).toEqual(['50.00', '100.00']);
+  });
+
+  test('postNew ignores lines whose sum was typed in', async () => {
+    await clinic.recordPayment(guide, '100.00');
+    const {balance} = await decideStatement(
+      buildStatement('204790;60,00;0', '204790;40,00;0'),
+      [0],
+      'postNew',
+    );
+    expect(balance).toMatchObject({posted: '0.00', ignored: '100.00'});
+  });
+
   test('post on a duplicate checks the later holds', async () => {
     await clinic.recordPayment(guide, '250.00');
     const batch = await decideStatement(

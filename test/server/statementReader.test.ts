@@ -156,6 +156,14 @@ describe('rows', () => {
     ).toEqual([['1', 300_000, 0]]);
   });
 
+  test('follow the header, not a title whose commas make it look like one', () => {
+    const title =
+      'Guias pagas, glosas e valores, por paciente, por procedimento';
+    expect(readAmounts(`${title}\n${buildStatement('1;10,00;0')}`)).toEqual([
+      ['1', 1000, 0],
+    ]);
+  });
+
   test('follow the header that comes after a summary table', () => {
     const summary =
       'Protocolo;Valor Informado;Valor Liberado;Valor Glosa;Situação\n88;10,00;10,00;0,00;Pago';

@@ -2,9 +2,12 @@ import type {Batch, DecisionInput} from '../../../domain/api/statements';
 import {groupByKey} from '../../../domain/collections';
 import {AppError, createFieldError} from '../../../domain/errors';
 import {getDecisionEffect} from '../../../domain/matching/decisions';
+import {findUnpostedLines} from '../../../domain/matching/duplicates';
+import {getEffectiveLines} from '../../../domain/matching/effectiveLines';
 import type {DecisionAction, Hold} from '../../../domain/matching/types';
 import type {Connection} from '../database/connection';
 import {getRecord} from '../database/records';
+import {loadLedger} from '../ledger/loadLedger';
 import type {Scope} from '../scope';
 import {
   getBatch,
@@ -124,6 +127,29 @@ const recordDecision = (
   }
 };
 
+/** Confirms the duplicate `lines` that pair with no posted amount as new, and ignores the others. */
+const recordNewLines = (db: Connection, lines: StoredLine[]) => {
+  const activeLines = getEffectiveLines(lines);
+  const [{hold, matchGuideId}] = activeLines;
+  if (hold !== 'duplicate' || matchGuideId === null) {
+    throw new AppError('decision_not_applicable');
+  }
+  const newIds = new Set(
+    findUnpostedLines(loadLedger(db, matchGuideId), activeLines).map(
+      line => line.id,
+    ),
+  );
+  if (newIds.size > 0) {
+    recordDecision(
+      lines,
+      lines.filter(line => newIds.has(line.id)),
+      {action: 'post'},
+    );
+  } else {
+    recordDecision(lines, lines, {action: 'ignore'});
+  }
+};
+
 /** Refuses a `post` or `submit` that leaves every line under the hold that it had. */
 const assertHoldLifted = (
   action: DecisionAction,
@@ -171,9 +197,13 @@ export const decideLines = (
     throw new AppError('line_already_decided');
   }
 
-  groups.forEach(group =>
-    recordDecision(group, group.filter(isSelected), input),
-  );
+  for (const group of groups) {
+    if (action === 'postNew') {
+      recordNewLines(db, group);
+    } else {
+      recordDecision(group, group.filter(isSelected), input);
+    }
+  }
   if (action === 'link' && guideId) {
     const matchGuideId = resolveLinkedGuide(db, scope, batch, guideId);
     for (const line of selectedLines) {

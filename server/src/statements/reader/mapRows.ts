@@ -80,7 +80,7 @@ const isLabelledTotal = (row: MappedRow) => {
     return false;
   }
   // Beside a guide number, "Total" can also be a kind of rejection or start a procedure's name.
-  return isIdentifier(row.guideNumber)
+  return /\d/.test(row.guideNumber)
     ? row.cells.some(cell => GUIDE_TOTAL_LABEL.test(cell)) ||
         [row.procedureCode, row.patientName].some(cell =>
           /^total\W*$/i.test(cell),

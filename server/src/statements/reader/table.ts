@@ -96,7 +96,11 @@ const cleanCell = (cell: string) =>
     .slice(0, MAX_CELL_LENGTH);
 
 /** Returns 0 for a row that cannot be the header. Mapped names outweigh familiar ones, and those any other text. */
-const scoreHeader = (cells: string[], mappedKeys: string[]): number => {
+const scoreHeader = (
+  cells: string[],
+  nextCells: string[],
+  mappedKeys: string[],
+): number => {
   const filledCells = cells.map(cleanCell).filter(Boolean);
   const labels = filledCells.filter(
     cell => /\p{L}/u.test(cell) && !isAmount(cell),
@@ -111,9 +115,16 @@ const scoreHeader = (cells: string[], mappedKeys: string[]): number => {
   const familiarCount = names.filter(name =>
     HEADER_PATTERNS.some(pattern => pattern.test(name)),
   ).length;
-  const guideCount = Number(names.some(name => guide.test(name)));
+  const namesGuide = names.some(name => guide.test(name));
+  const precedesNumbers = nextCells.some(
+    cell => /\d/.test(cell) && isAmount(cleanCell(cell)),
+  );
   const score =
-    100 * mappedCount + 30 * guideCount + 5 * familiarCount + labels.length;
+    100 * mappedCount +
+    30 * Number(namesGuide) +
+    20 * Number(precedesNumbers) +
+    5 * familiarCount +
+    labels.length;
   const valueCount = filledCells.filter(cell => /\d\d/.test(cell)).length;
   return score / (1 + 10 * valueCount);
 };
@@ -127,12 +138,14 @@ const findHeader = (text: string, columnMap: Partial<ColumnMap>) => {
       delimiter,
       newline: '\n',
       preview: HEADER_SEARCH_ROW_COUNT,
-    }).data.map((cells, index) => ({
+    }).data.map((cells, index, rows) => ({
       delimiter,
       cells,
       rowNumber: index + 1,
       score:
-        cells.length > MAX_COLUMN_COUNT ? 0 : scoreHeader(cells, mappedKeys),
+        cells.length > MAX_COLUMN_COUNT
+          ? 0
+          : scoreHeader(cells, rows[index + 1] ?? [], mappedKeys),
     })),
   )
     .filter(candidate => candidate.score > 0)

@@ -18,19 +18,23 @@ import {SuggestionBox} from './SuggestionBox';
 import {useGroupActions} from './useGroupActions';
 import {useLineText} from './useLineText';
 
-const Note = ({
-  icon: NoteIcon,
-  color,
-  text,
-}: {
+interface NoteProps {
   icon: Icon;
   color: string;
   text: string;
-}) => (
+  explanation?: string;
+}
+
+const Note = ({icon: NoteIcon, color, text, explanation}: NoteProps) => (
   <View style={styles.note}>
     <NoteIcon size={16} color={color} />
     <AppText variant="captionStrong" color={color} style={layout.fill}>
       {text}
+      {explanation !== undefined && (
+        <AppText
+          variant="caption"
+          color={colors.text}>{` ${explanation}`}</AppText>
+      )}
     </AppText>
   </View>
 );
@@ -85,7 +89,8 @@ export const GroupRow = ({batch, group}: {batch: Batch; group: LineGroup}) => {
         <Note
           icon={CirclePause}
           color={tones.info.foreground}
-          text={t(`check.holds.${group.isReleasable ? 'ended' : hold}`)}
+          text={t('check.holds.held')}
+          explanation={t(`check.holds.${group.isReleasable ? 'ended' : hold}`)}
         />
       )}
       {suggestions.map(suggestion => (

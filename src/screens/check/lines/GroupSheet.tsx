@@ -6,6 +6,9 @@ import {RowGroup} from '../../../components/RowGroup';
 import {LineDetails} from './LineDetails';
 import {useLineText} from './useLineText';
 
+/** A sheet is not virtualized, and a wrong guide column can put a whole file in one group. */
+const MAX_LINE_COUNT = 200;
+
 interface GroupSheetProps {
   group: LineGroup;
   onOpenGuide: (guideId: string) => void;
@@ -34,10 +37,15 @@ export const GroupSheet = ({group, onOpenGuide, onClose}: GroupSheetProps) => {
       footer={footer}
       onClose={onClose}>
       <RowGroup>
-        {lines.map(line => (
+        {lines.slice(0, MAX_LINE_COUNT).map(line => (
           <LineDetails key={line.id} line={line} />
         ))}
       </RowGroup>
+      {lines.length > MAX_LINE_COUNT && (
+        <AppText variant="caption">
+          {t('check.lines.more', {count: lines.length - MAX_LINE_COUNT})}
+        </AppText>
+      )}
     </Sheet>
   );
 };

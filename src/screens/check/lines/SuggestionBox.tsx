@@ -28,7 +28,7 @@ export const SuggestionBox = ({
   const label = t(isLinkable ? 'check.actions.link' : 'check.actions.open');
   return (
     <View style={[layout.row, styles.box]}>
-      <View style={layout.fill}>
+      <View style={styles.text}>
         <AppText>
           {t('check.suggestions.question', {
             number: guide.number,
@@ -51,8 +51,8 @@ export const SuggestionBox = ({
 const styles = StyleSheet.create({
   box: {
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.actionTint,
   },
+  text: {flex: 1, paddingVertical: spacing.sm},
 });

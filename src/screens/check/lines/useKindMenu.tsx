@@ -23,7 +23,11 @@ const BULK_DECISIONS = {
   notFound: [IGNORE_ALL],
   draft: [{name: 'submit', action: 'submit'}, IGNORE_ALL],
   reversal: [POST_PAYMENTS, IGNORE_ALL],
-  duplicate: [IGNORE_ALL, {name: 'postAsNew', action: 'post'}],
+  duplicate: [
+    {name: 'postNew', action: 'postNew'},
+    IGNORE_ALL,
+    {name: 'postAsNew', action: 'post'},
+  ],
   overCap: [POST_PAYMENTS, IGNORE_ALL],
   overpaid: [{name: 'applyAnyway', action: 'post'}, IGNORE_ALL],
   unclear: [

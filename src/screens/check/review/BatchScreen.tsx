@@ -116,7 +116,11 @@ export const BatchScreen = ({route}: ScreenProps<'Batch'>) => {
 
   return (
     <Screen
-      title={t(isPreview ? 'check.review.title' : 'check.statement')}
+      title={
+        isPreview
+          ? t('check.review.title')
+          : (currentBatch?.agreementName ?? t('check.statement'))
+      }
       actions={currentBatch && renderActions(currentBatch)}
       footer={currentBatch && renderFooter(currentBatch)}>
       <QueryContent query={query}>

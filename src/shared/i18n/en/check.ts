@@ -176,6 +176,8 @@ export const check = {
       emptyMessage: 'Nothing is left under this search and these filters.',
       showAll: 'Show all lines',
       guide: 'Guide {{number}}',
+      more_one: 'And {{count, number}} more line',
+      more_other: 'And {{count, number}} more lines',
       pays: 'Pays {{paid}}',
       paysAndRejects: 'Pays {{paid}}, rejects {{rejected}}',
       differences: {
@@ -196,6 +198,7 @@ export const check = {
       short: 'Short payment',
     },
     holds: {
+      held: 'Held.',
       notFound: 'No guide of this agreement fits this number.',
       draft: 'This guide is still a draft, so it takes no money yet.',
       reversal:
@@ -241,11 +244,12 @@ export const check = {
     },
     bulk: {
       open_one: 'Decide {{count, number}} line',
-      open_other: 'Decide all {{count, number}} lines',
+      open_other: 'Decide these {{count, number}} lines',
       review: 'Go through them one by one',
       ignore: 'Ignore all',
       submit: 'Submit and apply all',
       postPaymentOnly: 'Post only the payments',
+      postNew: 'Post only what is new',
       postAsNew: 'Post all as new',
       applyAnyway: 'Apply all anyway',
       postAsRejected: 'Lines with a reason were rejected',

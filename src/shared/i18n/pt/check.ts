@@ -183,6 +183,8 @@ export const check: typeof english = {
       emptyMessage: 'Não resta nada com esta busca e estes filtros.',
       showAll: 'Mostrar todas as linhas',
       guide: 'Guia {{number}}',
+      more_one: 'E mais {{count, number}} linha',
+      more_other: 'E mais {{count, number}} linhas',
       pays: 'Paga {{paid}}',
       paysAndRejects: 'Paga {{paid}}, glosa {{rejected}}',
       differences: {
@@ -203,6 +205,7 @@ export const check: typeof english = {
       short: 'Pagamento a menor',
     },
     holds: {
+      held: 'Retida.',
       notFound: 'Nenhuma guia deste convênio corresponde a este número.',
       draft: 'Esta guia ainda é um rascunho e não recebe lançamentos.',
       reversal:
@@ -253,6 +256,7 @@ export const check: typeof english = {
       ignore: 'Ignorar todas',
       submit: 'Enviar e aplicar todas',
       postPaymentOnly: 'Lançar só os pagamentos',
+      postNew: 'Lançar só o que é novo',
       postAsNew: 'Lançar todas como novas',
       applyAnyway: 'Aplicar todas mesmo assim',
       postAsRejected: 'Linhas com motivo foram glosadas',
