@@ -79,19 +79,16 @@ export const decisionSchema = z
   .object({
     action: z.enum(DECISION_ACTIONS),
     lineIds: z.array(idSchema).min(1).max(MAX_STATEMENT_LINES).optional(),
-    /** Selects every line of this kind, instead of `lineIds`. */
+    /** Selects every line of this kind. With `lineIds`, it is the kind that those lines must still have. */
     kind: z.enum(DECISION_KINDS).optional(),
     guideId: idSchema.optional(),
     /** With `postAsRejected`, decides the guide's other unclear lines as paid in the same step. */
     othersArePaid: z.boolean().optional(),
   })
-  .refine(
-    ({lineIds, kind}) => (lineIds === undefined) !== (kind === undefined),
-    {
-      ...failWith('invalid'),
-      path: ['lineIds'],
-    },
-  )
+  .refine(({lineIds, kind}) => lineIds !== undefined || kind !== undefined, {
+    ...failWith('invalid'),
+    path: ['lineIds'],
+  })
   .refine(({action, guideId}) => action !== 'link' || guideId !== undefined, {
     ...failWith('required'),
     path: ['guideId'],

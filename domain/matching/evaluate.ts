@@ -1,4 +1,4 @@
-import {calculateTotals, type Totals} from '../ledger/totals';
+import {calculateTotals, hasPostedMoney, type Totals} from '../ledger/totals';
 import type {Ledger} from '../ledger/types';
 import type {Cents} from '../money';
 import {repeatsPostedAmount} from './duplicates';
@@ -17,6 +17,7 @@ export interface Evaluation {
   results: LineResult[];
   difference: Difference | null;
   hold: Hold | null;
+  openAmount: Cents;
 }
 
 const isWithinTolerance = (a: Cents, b: Cents) => Math.abs(a - b) <= TOLERANCE;
@@ -59,7 +60,7 @@ const findHold = (
     notFound: false,
     draft: ledger.submittedOn === null && !submitsDraft,
     reversal: paid < 0 || rejected < 0,
-    duplicate: repeatsPostedAmount(ledger, lines),
+    duplicate: hasPostedMoney(totals) && repeatsPostedAmount(ledger, lines),
     overCap: rejected > 0 && paid + rejected > totals.open + TOLERANCE,
     overpaid:
       paid > totals.open + totals.wonUnpaid + TOLERANCE &&
@@ -81,6 +82,7 @@ export const evaluateLines = (
       results: lines.map(() => 'notFound'),
       difference: null,
       hold: isIgnored ? null : 'notFound',
+      openAmount: 0,
     };
   }
   const totals = calculateTotals(ledger);
@@ -94,5 +96,6 @@ export const evaluateLines = (
     ),
     difference,
     hold: isIgnored ? null : findHold(ledger, totals, effectiveLines),
+    openAmount: totals.open,
   };
 };

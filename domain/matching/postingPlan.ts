@@ -143,18 +143,16 @@ export const planPosting = (
   batchDate: IsoDate,
 ): PostingPlan => {
   const lines = getEffectiveLines(statementLines);
-  const rejections = planRejections(
-    lines,
-    batchDate,
-    calculateTotals(ledger).open,
-  );
+  const {open} = calculateTotals(ledger);
+  const rejections = planRejections(lines, batchDate, open);
   const payments = planPayments(lines, batchDate);
 
-  const openAfter = calculateOpenAfter(
-    ledger,
-    sumBy(rejections, rejection => rejection.amount),
-    payments,
-  );
+  const rejected = sumBy(rejections, rejection => rejection.amount);
+  // Without an earlier rejection, no payment can be recovery.
+  const openAfter =
+    ledger.rejections.length === 0
+      ? open - rejected - sumPaid(lines)
+      : calculateOpenAfter(ledger, rejected, payments);
   const isRounding =
     openAfter === TOLERANCE && rejections.length + payments.length > 0;
   const rejectsRest =

@@ -249,6 +249,15 @@ test('a decision on a kind leaves the other kinds held', async () => {
   expect(await listHolds(batch)).toEqual([null, 'overpaid', null]);
 });
 
+test('a repeated decision that names its hold does not override the next one', async () => {
+  await clinic.recordPayment(guide, '250.00');
+  const batch = await applyStatement(clinic, buildStatement('204790;250,00;0'));
+  await Promise.allSettled(
+    [1, 2].map(() => decideLines(batch, [0], 'post', {kind: 'duplicate'})),
+  );
+  expect(await listHolds(batch)).toEqual(['overpaid']);
+});
+
 test('a draft without items cannot be submitted', async () => {
   await clinic.createDraft({number: '7', items: []});
   const batch = await runStatement(clinic, buildStatement('7;10,00;0'));

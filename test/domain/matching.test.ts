@@ -63,6 +63,7 @@ describe('evaluateLines on a 250.00 guide', () => {
       results: ['differs'],
       difference: 'paysWonDispute',
       hold: null,
+      openAmount: 0,
     });
   });
 

@@ -4,7 +4,11 @@ import {AppError, createFieldError} from '../../../domain/errors';
 import {getDecisionEffect} from '../../../domain/matching/decisions';
 import {findUnpostedLines} from '../../../domain/matching/duplicates';
 import {getEffectiveLines} from '../../../domain/matching/effectiveLines';
-import type {DecisionAction, Hold} from '../../../domain/matching/types';
+import type {
+  DecisionAction,
+  DecisionKind,
+  Hold,
+} from '../../../domain/matching/types';
 import type {Connection} from '../database/connection';
 import {getRecord} from '../database/records';
 import {loadLedger} from '../ledger/loadLedger';
@@ -43,8 +47,9 @@ const findSelection = (
   {lineIds, kind, action}: DecisionInput,
 ) => {
   const selectLines = (condition: string, params: object) =>
-    db.getRows<{id: number; groupNumber: number}>(
-      `SELECT id, groupNumber FROM importLines l WHERE batchId = @batchId AND ${condition}`,
+    db.getRows<{id: number; groupNumber: number; kind: DecisionKind | null}>(
+      `SELECT id, groupNumber, ${LINE_KIND} AS kind
+       FROM importLines l WHERE batchId = @batchId AND ${condition}`,
       {batchId, ...params},
     );
   if (lineIds) {
@@ -54,6 +59,9 @@ const findSelection = (
     );
     if (rows.length < new Set(lineIds).size) {
       throw new AppError('not_found');
+    }
+    if (kind && rows.some(row => row.kind !== kind)) {
+      throw new AppError('decision_not_applicable');
     }
     return rows;
   }

@@ -1,5 +1,4 @@
 import {groupByKey} from '../../../domain/collections';
-import {calculateTotals} from '../../../domain/ledger/totals';
 import {getEffectiveLines} from '../../../domain/matching/effectiveLines';
 import {evaluateLines} from '../../../domain/matching/evaluate';
 import {
@@ -30,7 +29,7 @@ const evaluateGroup = <Line extends ParsedLine>(
   ledger: StoredLedger | null,
   lines: Line[],
 ): EvaluatedGroup<Line> => {
-  const {results, difference, hold} = evaluateLines(ledger, lines);
+  const {results, difference, hold, openAmount} = evaluateLines(ledger, lines);
   const effectiveLines = new Map(
     getEffectiveLines(lines).map(line => [line.rowNumber, line]),
   );
@@ -38,7 +37,6 @@ const evaluateGroup = <Line extends ParsedLine>(
     ledger && hold === null && effectiveLines.size > 0
       ? {ledger, plan: planPosting(ledger, lines, batch.paidOn)}
       : null;
-  const openAmount = ledger ? calculateTotals(ledger).open : 0;
 
   const getOutcome = (line: Line, index: number): LineOutcome => {
     const effectiveLine = effectiveLines.get(line.rowNumber);

@@ -38,11 +38,6 @@ export interface StoredLine extends ParsedLine, LineOutcome {
   settled: 0 | 1;
 }
 
-type LineRow = Omit<StoredLine, 'unclear' | 'decision'> & {
-  unclear: number;
-  decision: string;
-};
-
 const OUTCOME_COLUMNS: (keyof LineOutcome)[] = [
   'groupNumber',
   'matchGuideId',
@@ -78,9 +73,12 @@ const INSERTED_COLUMNS = [
   ...OUTCOME_COLUMNS,
 ];
 
+// JSON.parse builds 10,000 objects of this width faster than better-sqlite3 does.
 const SELECT_LINES = `
-  SELECT id, uuid, unclear, decision, settled, ${PRINTED_COLUMNS.join()}, ${OUTCOME_COLUMNS.join()}
-  FROM importLines l`;
+  SELECT json_group_array(json_object(
+    'unclear', json(iif(unclear, 'true', 'false')), 'decision', json(decision),
+    ${['id', 'uuid', 'settled', ...PRINTED_COLUMNS, ...OUTCOME_COLUMNS].map(name => `'${name}', ${name}`).join()}
+  )) AS linesJson FROM importLines l`;
 const INSERT_LINE = `INSERT INTO importLines (${INSERTED_COLUMNS.join()}) VALUES (${INSERTED_COLUMNS.map(() => '?').join()})`;
 const UPDATE_OUTCOME = `UPDATE importLines SET ${OUTCOME_COLUMNS.map(name => `${name} = @${name}`).join()} WHERE id = @id`;
 
@@ -94,20 +92,14 @@ export const loadLines = <Params extends {batchId: number}>(
   db: Connection,
   condition: string,
   params: Params,
-): StoredLine[] =>
-  db
-    .getRows<LineRow>(
-      `${SELECT_LINES} WHERE batchId = @batchId AND ${condition}`,
-      params,
-    )
-    .map(
-      row =>
-        Object.assign(row, {
-          unclear: row.unclear === 1,
-          decision: JSON.parse(row.decision),
-        }) as StoredLine,
-    )
-    .sort((a, b) => a.id - b.id);
+): StoredLine[] => {
+  const {linesJson} = db.getRow<{linesJson: string}>(
+    `${SELECT_LINES} WHERE batchId = @batchId AND ${condition}`,
+    params,
+  );
+  const lines: StoredLine[] = JSON.parse(linesJson);
+  return lines.sort((a, b) => a.id - b.id);
+};
 
 export const loadGroupLines = (
   db: Connection,
@@ -119,11 +111,12 @@ export const loadGroupLines = (
     groupNumbers: JSON.stringify(groupNumbers),
   });
 
-const buildSearchText = (line: ParsedLine) =>
+/** A matched line is found by its guide's patient name. */
+const buildSearchText = (line: ParsedLine, {matchGuideId}: LineOutcome) =>
   normalizeText(
     [
       line.guideNumber,
-      line.patientName,
+      matchGuideId === null ? line.patientName : null,
       line.procedureCode,
       line.reasonCode,
       line.reasonText,
@@ -145,7 +138,12 @@ export const replaceLines = (
     ([a], [b]) => a.rowNumber - b.rowNumber,
   )) {
     statement.run(
-      [randomUUID(), batchId, Number(line.unclear), buildSearchText(line)],
+      [
+        randomUUID(),
+        batchId,
+        Number(line.unclear),
+        buildSearchText(line, outcome),
+      ],
       PRINTED_COLUMNS.map(name => line[name]),
       OUTCOME_COLUMNS.map(name => outcome[name]),
     );
@@ -158,7 +156,7 @@ export const saveOutcomes = (
 ): void => {
   for (const [line, outcome] of outcomes) {
     if (OUTCOME_COLUMNS.some(name => line[name] !== outcome[name])) {
-      db.runStatement(UPDATE_OUTCOME, {...outcome, id: line.id});
+      db.runStatement(UPDATE_OUTCOME, Object.assign({id: line.id}, outcome));
     }
   }
 };

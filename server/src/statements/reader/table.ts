@@ -89,11 +89,10 @@ const isDecoded = (text: string) =>
   !text.includes('\ufffd') && !text.includes('\0') && /^$|[\t\n -~]/.test(text);
 
 /** Also unwraps `="0123"`, with which exports keep leading zeros. */
-const cleanCell = (cell: string) =>
-  cell
-    .trim()
-    .replace(/^=?"([^"]*)"$/, '$1')
-    .slice(0, MAX_CELL_LENGTH);
+const cleanCell = (cell: string) => {
+  const text = cell.trim().slice(0, MAX_CELL_LENGTH);
+  return text.endsWith('"') ? text.replace(/^=?"([^"]*)"$/, '$1') : text;
+};
 
 /** Returns 0 for a row that cannot be the header. Mapped names outweigh familiar ones, and those any other text. */
 const scoreHeader = (

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {LineGroup} from '../../../../domain/api/statements';
+import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/overlay/Sheet';
 import {RowGroup} from '../../../components/RowGroup';

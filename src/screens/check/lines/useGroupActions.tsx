@@ -3,6 +3,7 @@ import type {CreateGuideRequest} from '../../../../domain/api/guides';
 import type {
   Batch,
   BatchLine,
+  DecisionInput,
   LineGroup,
 } from '../../../../domain/api/statements';
 import type {DecisionAction, Hold} from '../../../../domain/matching/types';
@@ -17,7 +18,7 @@ import {colors} from '../../../styles/theme';
 import {getActiveLines, hasDecision} from './lineGroups';
 import {LinkGuideSheet} from './LinkGuideSheet';
 import {PickLinesSheet, type PickableHold} from './PickLinesSheet';
-import {useDecide} from './useDecide';
+import {useSendDecision} from './useSendDecision';
 
 const toGuidePrefill = (
   agreementId: string,
@@ -48,16 +49,19 @@ export const useGroupActions = (batch: Batch, group: LineGroup) => {
   const navigation = useAppNavigation();
   const openOverlay = useOverlay();
   const confirm = useConfirm();
-  const decide = useDecide(batch);
+  const sendDecision = useSendDecision(batch);
   const {agreementId, status} = batch;
   const {guide, hold, shortfall} = group;
   const lines = getActiveLines(group);
   const lineIds = lines.map(line => line.id);
 
+  // Naming the hold keeps a repeated request from also overriding the next one.
+  const decideHold = (decision: DecisionInput) =>
+    sendDecision({...decision, kind: hold ?? undefined});
   const openGuide = (guideId: string) =>
     navigation.push(ROUTES.GuideDetail, {guideId});
   const linkGuide = (guideId: string) =>
-    decide({action: 'link', lineIds, guideId});
+    decideHold({action: 'link', lineIds, guideId});
 
   const ignoreLines = async () => {
     const isConfirmed =
@@ -69,7 +73,7 @@ export const useGroupActions = (batch: Batch, group: LineGroup) => {
         isDestructive: true,
       }));
     if (isConfirmed) {
-      await decide({action: 'ignore', lineIds});
+      await decideHold({action: 'ignore', lineIds});
     }
   };
 
@@ -78,7 +82,7 @@ export const useGroupActions = (batch: Batch, group: LineGroup) => {
     action: DecisionAction,
   ): TextButtonProps => ({
     label,
-    onPress: () => decide({action, lineIds}),
+    onPress: () => decideHold({action, lineIds}),
   });
 
   const createPickButton = (
@@ -91,7 +95,7 @@ export const useGroupActions = (batch: Batch, group: LineGroup) => {
         <PickLinesSheet
           hold={pickableHold}
           group={group}
-          onDecide={decide}
+          onDecide={decideHold}
           onClose={close}
         />
       )),
@@ -179,7 +183,10 @@ export const useGroupActions = (batch: Batch, group: LineGroup) => {
         label: t('check.actions.reset'),
         color: colors.textSecondary,
         onPress: () =>
-          decide({action: 'reset', lineIds: group.lines.map(line => line.id)}),
+          sendDecision({
+            action: 'reset',
+            lineIds: group.lines.map(line => line.id),
+          }),
       });
     }
     return buttons;

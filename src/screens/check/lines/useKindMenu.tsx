@@ -9,8 +9,8 @@ import {
 import {useOverlay} from '../../../components/overlay/OverlayProvider';
 import {useConfirm} from '../../../components/overlay/useConfirm';
 import {joinDetails} from '../../../shared/utils/joinDetails';
-import {useDecide} from './useDecide';
 import {useLineText} from './useLineText';
+import {useSendDecision} from './useSendDecision';
 
 const IGNORE_ALL = {name: 'ignore', action: 'ignore'} as const;
 const POST_PAYMENTS = {
@@ -45,7 +45,7 @@ export const useKindMenu = (batch: Batch) => {
   const {t} = useTranslation();
   const openOverlay = useOverlay();
   const confirm = useConfirm();
-  const decide = useDecide(batch);
+  const sendDecision = useSendDecision(batch);
   const {describeAmounts} = useLineText();
 
   return (
@@ -70,7 +70,7 @@ export const useKindMenu = (batch: Batch) => {
               confirmLabel: t('check.bulk.confirm'),
             })
           ) {
-            await decide({kind, action});
+            await sendDecision({kind, action});
           }
         },
       };

@@ -35,8 +35,8 @@ const ResultTile = ({batch, result}: {batch: Batch; result: LineResult}) => {
         })
       }
       style={[styles.tile, {backgroundColor: background}]}>
-      <View style={layout.row}>
-        <AppText variant="label" color={foreground} style={layout.fill}>
+      <View style={[layout.wrappingRow, styles.header]}>
+        <AppText variant="label" color={foreground}>
           {t(`check.results.${result}`)}
         </AppText>
         <AppText variant="heading" color={foreground}>

@@ -4,7 +4,7 @@ import {useToast} from '../../../components/overlay/ToastProvider';
 import {useDecideLinesMutation} from '../../../network/statementsApi';
 
 /** Returns a function that sends a decision on lines of `batch` and confirms it with a toast. */
-export const useDecide = ({id: batchId}: Batch) => {
+export const useSendDecision = ({id: batchId}: Batch) => {
   const {t} = useTranslation();
   const showToast = useToast();
   const [decideLines] = useDecideLinesMutation();
