@@ -130,6 +130,7 @@ export const {
   useListBatchesInfiniteQuery,
   useGetBatchQuery,
   useGetReadingQuery,
+  useLazyGetReadingQuery,
   useListLineGroupsInfiniteQuery,
   useListSkippedRowsInfiniteQuery,
   useListOmittedGuidesInfiniteQuery,

@@ -49,30 +49,9 @@ const rowArbitrary = fc
   .map(cells => cells.join(';'));
 
 const readTotals = async ({api}) => {
-  const {
-    billed,
-    received,
-    open,
-    rejected,
-    recovered,
-    netLoss,
-    aging,
-    topReasons,
-    attention,
-  } = await api.get('/dashboard', OCTOBER);
   const {items} = await api.get('/guides');
   return {
-    figures: {
-      billed,
-      received,
-      open,
-      rejected,
-      recovered,
-      netLoss,
-      aging,
-      topReasons,
-      attention,
-    },
+    figures: await api.get('/dashboard', OCTOBER),
     byProcedure: await api.get('/reports/by-procedure', OCTOBER),
     guides: items.map(guide => [
       guide.status,

@@ -26,6 +26,13 @@ const uploadFile = async (page, file) => {
   await chooseFile(page, 'Choose CSV file', file);
 };
 
+/** Opens the app on the batch that was created through the API. */
+const openBatch = async (page, clinic) => {
+  await openClinic(page, clinic);
+  await openTab(page, 'Check');
+  await tapButton(page, /statement.csv/);
+};
+
 const createFile = (name, content) => ({
   name,
   mimeType: 'text/csv',
@@ -228,6 +235,22 @@ test('a saved mapping with the wrong encoding names the lost column and offers t
   await expect(getButton(page, /^Not found 7/)).toBeVisible();
 });
 
+test('a rejected column that the saved mapping lacks is offered', async ({
+  page,
+  clinic,
+}) => {
+  await runStatement(clinic, 'Guia;Valor Pago\n1;10,00');
+  await openClinic(page, clinic);
+  await uploadFile(
+    page,
+    createFile('next.csv', buildStatement('2;10,00;5,00')),
+  );
+  await tapButton(page, 'Use it');
+  await expect(getCard(page, 'First 5 rows, as read')).toContainText(
+    'rejects R$ 5.00',
+  );
+});
+
 test('an ambiguous amount is read after the user chooses the decimal mark', async ({
   page,
   clinic,
@@ -248,9 +271,7 @@ test('a guide created from held lines takes their payment', async ({
     clinic,
     'Guia;Paciente;Procedimento;Valor Pago\n5001;Tiago Moreira;10101012;96,50',
   );
-  await openClinic(page, clinic);
-  await openTab(page, 'Check');
-  await tapButton(page, /statement.csv/);
+  await openBatch(page, clinic);
   await tapButton(page, 'Create guide');
   await expect(getField(page, 'Patient name')).toHaveValue('Tiago Moreira');
   await chooseOption(page, 'Doctor', clinic.doctor.name);
@@ -265,12 +286,49 @@ test('a guide created from held lines takes their payment', async ({
   ]);
 });
 
+test('a line is linked to a guide found by search', async ({page, clinic}) => {
+  const guide = await clinic.createSubmittedGuide({
+    patientName: 'Otávio Nunes',
+  });
+  await applyStatement(clinic, buildStatement('55;90,00;0'));
+  await openBatch(page, clinic);
+  await tapButton(page, 'Find guide');
+  await getField(page, 'Search patient or number').fill('otavio');
+  await tapButton(page, /^Otávio Nunes/);
+
+  await expect(getText(page, 'Linked from 55')).toBeVisible();
+  expect((await clinic.reloadGuide(guide)).receivedTotal).toBe('90.00');
+});
+
+test('all lines of a kind are decided at once', async ({page, clinic}) => {
+  await applyStatement(clinic, buildStatement('55;90,00;0', '66;10,00;0'));
+  await openBatch(page, clinic);
+  await tapButton(page, /^Guide not found 2 lines/);
+  await tapButton(page, 'Ignore all');
+  await confirmDialog(page, 'Confirm');
+
+  await expect(getCard(page, 'Balance')).toContainText('IgnoredR$ 100.00');
+});
+
+test('Apply shows the new result of a guide that changed', async ({
+  page,
+  clinic,
+}) => {
+  const guide = await clinic.createSubmittedGuide({number: '1'});
+  await runStatement(clinic, buildStatement('1;250,00;0'));
+  await openBatch(page, clinic);
+  await clinic.recordPayment(guide, '250.00');
+  await tapButton(page, 'Apply');
+  await confirmDialog(page, 'Apply');
+
+  await expect(getText(page, /Nothing was applied/)).toBeVisible();
+  await expect(getGroup(page, '1')).toContainText('already has this amount');
+});
+
 test('Undo takes an applied statement back', async ({page, clinic}) => {
   const guide = await clinic.createSubmittedGuide({number: '1'});
   await applyStatement(clinic, buildStatement('1;170,00;80,00'));
-  await openClinic(page, clinic);
-  await openTab(page, 'Check');
-  await tapButton(page, /statement.csv/);
+  await openBatch(page, clinic);
   await tapButton(page, 'More actions');
   await tapButton(page, 'Undo statement');
   await confirmDialog(page, 'Undo');

@@ -117,6 +117,11 @@ describe('rows', () => {
       ['', 500, 0],
     ],
     ['a guide with an empty amount', '3;;;', ['3', 0, 0]],
+    [
+      'a guide number formatted with decimals',
+      '204790,00;;;5,00',
+      ['204790', 500, 0],
+    ],
     ['a withheld tax', 'IRRF;;;-1,50', ['IRRF', -150, 0]],
   ])('keep %s', (_, row, expected) => {
     expect(readAfterTwoLines(row)).toEqual([expected]);

@@ -73,7 +73,10 @@ export const parseLines = (
     if (/^\d([.,]\d+)?e\+\d+$/i.test(row.guideNumber)) {
       throw createCellError('rounded_guide_number', row, 'guideNumber');
     }
-    return row.guideNumber.slice(0, MAX_GUIDE_NUMBER_LENGTH);
+    // Matching drops only ".0", and would take "204790,0" for guide 2047900.
+    return row.guideNumber
+      .replace(/^(\d[\d.]*),00?$|^(\d[\d,]*)\.00$/, '$1$2')
+      .slice(0, MAX_GUIDE_NUMBER_LENGTH);
   };
 
   const readAmount = (row: MappedRow, role: AmountRole) => {

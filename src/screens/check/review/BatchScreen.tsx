@@ -105,6 +105,12 @@ export const BatchScreen = ({route}: ScreenProps<'Batch'>) => {
       <SummaryCard batch={batch} paidOn={date} onChangeDate={setSelectedDate} />
       {batch.status !== 'discarded' && (
         <>
+          {isPreview && batch.counts.notFound === batch.rowCount && (
+            <Notice
+              tone="warning"
+              message={t('check.review.noneFound', {name: batch.agreementName})}
+            />
+          )}
           <FirstLinesCard batch={batch} />
           <UndecidedCard batch={batch} />
           <OmittedGuidesCard batchId={batchId} dueTo={date} />

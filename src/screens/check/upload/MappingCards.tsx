@@ -11,6 +11,7 @@ import {
   type Reading,
 } from '../../../../domain/api/statements';
 import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
 import {RowGroup} from '../../../components/RowGroup';
 import {TextButton} from '../../../components/TextButton';
 import {layout} from '../../../styles/layout';
@@ -53,6 +54,9 @@ export const ColumnsCard = ({
       description: sample,
     })),
   ];
+  const unmappedRejectedColumn = columnMap.rejectedAmount
+    ? undefined
+    : reading.guessedMap.rejectedAmount;
   const getColor = (role: ColumnRole) => {
     if (!columnMap[role]) {
       return colors.textSecondary;
@@ -69,6 +73,19 @@ export const ColumnsCard = ({
           : 'check.mapping.guessedHint',
         {name: batch.agreementName},
       )}>
+      {unmappedRejectedColumn && (
+        <Notice
+          tone="warning"
+          message={t('check.mapping.unmappedRejections', {
+            column: unmappedRejectedColumn,
+          })}
+          action={{
+            label: t('check.mapping.useColumn'),
+            onPress: () =>
+              onChange({...columnMap, rejectedAmount: unmappedRejectedColumn}),
+          }}
+        />
+      )}
       <RowGroup>
         {roles.map(role => (
           <SettingRow

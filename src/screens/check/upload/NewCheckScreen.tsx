@@ -8,6 +8,7 @@ import {
   columnMapSchema,
   MAX_STATEMENT_BYTES,
   uploadSchema,
+  type Batch,
   type UploadInput,
 } from '../../../../domain/api/statements';
 import {createErrorDetail} from '../../../../domain/errors';
@@ -22,6 +23,7 @@ import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {isApiError} from '../../../network/apiError';
 import {
+  useLazyGetReadingQuery,
   useRunBatchMutation,
   useUploadStatementMutation,
 } from '../../../network/statementsApi';
@@ -54,6 +56,7 @@ export const NewCheckScreen = ({
   const agreements = useRegistryOptions('agreements');
   const [uploadStatement, upload] = useUploadStatementMutation();
   const [runBatch, run] = useRunBatchMutation();
+  const [fetchReading] = useLazyGetReadingQuery();
   const [file, setFile] =
     useState<Pick<UploadInput, 'fileName' | 'contentBase64'>>();
   const [sentFraction, setSentFraction] = useState<number>();
@@ -64,21 +67,32 @@ export const NewCheckScreen = ({
     ? upload.error.params?.encoding
     : undefined;
 
+  /** Resolves to false when the user must see the mapping: it is new, fails, or omits a rejected column. */
+  const runSavedMapping = async ({id: batchId, ...batch}: Batch) => {
+    const columnMap = columnMapSchema.safeParse(batch.columnMap).data;
+    if (!batch.isMappingSaved || !columnMap) {
+      return false;
+    }
+    if (!columnMap.rejectedAmount) {
+      const {data: reading} = await fetchReading({batchId, ...columnMap});
+      if (!reading || reading.guessedMap.rejectedAmount) {
+        return false;
+      }
+    }
+    return (await runBatch({batchId, columnMap})).data !== undefined;
+  };
+
   const uploadFile = async (input: UploadInput) => {
     setSentFraction(0);
     const batch = await uploadStatement({
       ...input,
       onProgress: setSentFraction,
     }).unwrap();
-    const batchId = batch.id;
-    const columnMap = columnMapSchema.safeParse(batch.columnMap).data;
-    // When a saved mapping fails, the mapping screen shows the cause and its remedies.
-    const hasRun =
-      batch.isMappingSaved &&
-      columnMap &&
-      (await runBatch({batchId, columnMap})).data;
+    const hasRun = await runSavedMapping(batch);
     if (navigation.isFocused()) {
-      navigation.replace(hasRun ? ROUTES.Batch : ROUTES.MapColumns, {batchId});
+      navigation.replace(hasRun ? ROUTES.Batch : ROUTES.MapColumns, {
+        batchId: batch.id,
+      });
     }
   };
 

@@ -57,6 +57,8 @@ export const check = {
       savedHint: 'As saved for {{name}}. Run saves your changes.',
       notInFile: 'Not in this file',
       moreColumns: 'More columns',
+      unmappedRejections: 'Column {{column}} seems to hold rejected amounts.',
+      useColumn: 'Use it',
       useGuess: 'Find the columns again',
       chooseRequired: 'Choose the guide number and paid amount columns.',
       preview: 'First 5 rows, as read',
@@ -99,6 +101,8 @@ export const check = {
       statementPays: 'This statement pays',
       paidOnDate: 'Paid {{date}}',
       datesFromFile: 'Dates from the file',
+      noneFound:
+        'No line names a guide of {{name}}. Is this the right agreement, and the right guide number column?',
       lookFirst: 'Look at these first',
       allMatchedTitle: 'Every line matches',
       allMatchedHint: 'Each guide is paid what was open on it.',

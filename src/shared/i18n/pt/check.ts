@@ -61,6 +61,8 @@ export const check: typeof english = {
         'Como estão salvas para {{name}}. Conferir salva as alterações.',
       notInFile: 'Não consta',
       moreColumns: 'Mais colunas',
+      unmappedRejections: 'A coluna {{column}} parece ter valores glosados.',
+      useColumn: 'Usar',
       useGuess: 'Identificar as colunas de novo',
       chooseRequired: 'Escolha as colunas do número da guia e do valor pago.',
       preview: 'Primeiras 5 linhas, como lidas',
@@ -103,6 +105,8 @@ export const check: typeof english = {
       statementPays: 'Este demonstrativo paga',
       paidOnDate: 'Pago em {{date}}',
       datesFromFile: 'Datas do arquivo',
+      noneFound:
+        'Nenhuma linha traz uma guia de {{name}}. O convênio e a coluna do número da guia estão certos?',
       lookFirst: 'Veja estas primeiro',
       allMatchedTitle: 'Todas as linhas conferem',
       allMatchedHint: 'Cada guia recebe o que estava em aberto.',
