@@ -58,7 +58,7 @@ export const guideDetail = {
     },
   },
   disputes: {
-    deadline: 'Dispute by {{date}}',
+    deadline: 'Deadline: {{date}}',
     deadlineMissed:
       'The deadline passed on {{date}}. You can still file, but the payer may refuse it.',
     paidLater: 'The payer paid it later',

@@ -60,7 +60,7 @@ export const guideDetail: typeof english = {
     },
   },
   disputes: {
-    deadline: 'Recorra até {{date}}',
+    deadline: 'Prazo: {{date}}',
     deadlineMissed:
       'O prazo terminou em {{date}}. Você ainda pode recorrer, mas o convênio pode recusar.',
     paidLater: 'O convênio pagou depois',
