@@ -15,7 +15,9 @@ CREATE TABLE sessions (
   sessionHash TEXT NOT NULL UNIQUE,
   sessionExpiresAt TEXT NOT NULL,
   refreshHash TEXT NOT NULL UNIQUE,
-  refreshExpiresAt TEXT NOT NULL
+  refreshExpiresAt TEXT NOT NULL,
+  -- SHA-256 of the refresh token and request id that created this session. Null after its first use.
+  retryHash TEXT UNIQUE
 ) STRICT;
 
 CREATE TABLE organizations (

@@ -1,12 +1,13 @@
 import axios from 'axios';
-import type {Tokens} from '../../domain/api/auth';
+import {v4 as createUuid} from 'uuid';
+import type {SessionTokens, Tokens} from '../../domain/api/auth';
 import type {Services} from '../shared/services';
 import {hasErrorCode, toApiError} from './apiError';
 
 const REFRESH_TIMEOUT_MS = 20_000;
 
 export interface TokenManager {
-  saveTokens(tokens: Tokens): Promise<void>;
+  saveTokens(tokens: SessionTokens): Promise<void>;
   clearTokens(): Promise<void>;
   /** Calls `send` with the session token. After a 401 it refreshes the tokens and calls it once more. */
   sendWithToken<Result>(
@@ -20,7 +21,7 @@ export const createTokenManager = (
 ): TokenManager => {
   let cachedTokens: Tokens | null = null;
   /** Shared by concurrent requests, because a refresh token works only once. */
-  let pendingRefresh: Promise<Tokens> | null = null;
+  let pendingRefresh: Promise<SessionTokens> | null = null;
   /** Incremented on sign-out, so that a request in flight cannot use or change the next user's tokens. */
   let sessionGeneration = 0;
 
@@ -29,8 +30,8 @@ export const createTokenManager = (
     return cachedTokens;
   };
 
-  const saveTokens = async ({sessionToken, refreshToken}: Tokens) => {
-    cachedTokens = {sessionToken, refreshToken};
+  const saveTokens = async ({sessionToken, refreshToken}: SessionTokens) => {
+    cachedTokens = {sessionToken, refreshToken, refreshRequestId: createUuid()};
     await tokenStore.writeTokens(cachedTokens);
   };
 
@@ -41,12 +42,15 @@ export const createTokenManager = (
     cachedTokens = null;
   };
 
-  const refreshTokens = async (refreshToken: string): Promise<Tokens> => {
+  const refreshTokens = async ({
+    refreshToken,
+    refreshRequestId,
+  }: Tokens): Promise<SessionTokens> => {
     const generation = sessionGeneration;
     try {
-      const {data} = await axios.post<Tokens>(
+      const {data} = await axios.post<SessionTokens>(
         '/auth/refresh',
-        {refreshToken},
+        {refreshToken, requestId: refreshRequestId},
         {baseURL: apiUrl, timeout: REFRESH_TIMEOUT_MS},
       );
       if (generation === sessionGeneration) {
@@ -90,7 +94,7 @@ export const createTokenManager = (
       if (wasAlreadyRefreshed) {
         return send(cachedTokens.sessionToken);
       }
-      pendingRefresh ??= refreshTokens(cachedTokens.refreshToken);
+      pendingRefresh ??= refreshTokens(cachedTokens);
       return send((await pendingRefresh).sessionToken);
     }
   };

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {createIdentityProvider} from '../../dev/server/identityProvider';
 import {createClient} from '../support/client';
 import {setUpServer} from '../support/jestServer';
@@ -7,8 +8,8 @@ const UNAUTHENTICATED = {status: 401, code: 'unauthenticated'};
 
 const signInWithToken = idToken =>
   createClient(server.url).post('/auth/google', {idToken});
-const refreshSession = ({refreshToken}) =>
-  createClient(server.url).post('/auth/refresh', {refreshToken});
+const refreshSession = ({refreshToken}, requestId?) =>
+  createClient(server.url).post('/auth/refresh', {refreshToken, requestId});
 
 test('a valid ID token signs its user in', async () => {
   const idToken = await server.signIdToken({
@@ -62,6 +63,52 @@ test('a refresh token works only once', async () => {
   const {session} = await server.signIn();
   await refreshSession(session);
   await expect(refreshSession(session)).rejects.toMatchObject(UNAUTHENTICATED);
+});
+
+describe('after a refresh with a request id', () => {
+  const requestId = randomUUID();
+  let oldSession;
+  let newSession;
+  beforeEach(async () => {
+    oldSession = (await server.signIn()).session;
+    newSession = await refreshSession(oldSession, requestId);
+  });
+
+  test('a repeat with that id succeeds', async () => {
+    expect((await refreshSession(oldSession, requestId)).user).toEqual(
+      oldSession.user,
+    );
+  });
+
+  test('a repeat invalidates the tokens of the first response', async () => {
+    await refreshSession(oldSession, requestId);
+    await expect(
+      createClient(server.url, newSession).get('/organizations'),
+    ).rejects.toMatchObject(UNAUTHENTICATED);
+  });
+
+  test.each([
+    ['no id', undefined],
+    ['another id', randomUUID()],
+  ])('a repeat with %s is refused', async (_, otherId) => {
+    await expect(refreshSession(oldSession, otherId)).rejects.toMatchObject(
+      UNAUTHENTICATED,
+    );
+  });
+
+  test('a repeat is refused once the new session token is used', async () => {
+    await createClient(server.url, newSession).get('/organizations');
+    await expect(refreshSession(oldSession, requestId)).rejects.toMatchObject(
+      UNAUTHENTICATED,
+    );
+  });
+
+  test('a repeat is refused once the new refresh token is used', async () => {
+    await refreshSession(newSession);
+    await expect(refreshSession(oldSession, requestId)).rejects.toMatchObject(
+      UNAUTHENTICATED,
+    );
+  });
 });
 
 test('a refresh token expires after 60 days', async () => {

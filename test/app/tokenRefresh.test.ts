@@ -15,10 +15,8 @@ const createExpiredClient = async handlers => {
     ...handlers,
   });
   const onSessionExpired = jest.fn();
-  const tokenManager = createTokenManager(
-    createFakeServices(),
-    onSessionExpired,
-  );
+  const services = createFakeServices();
+  const tokenManager = createTokenManager(services, onSessionExpired);
   await tokenManager.saveTokens({
     sessionToken: 'expired',
     refreshToken: 'first',
@@ -34,6 +32,7 @@ const createExpiredClient = async handlers => {
   });
   return {
     requests,
+    services,
     tokenManager,
     onSessionExpired,
     fetchGuides: () => client.sendRequest({url: '/guides'}),
@@ -59,6 +58,21 @@ test('a network failure during the refresh keeps the session', async () => {
   const {fetchGuides, onSessionExpired} = await createExpiredClient({});
   await expect(fetchGuides()).rejects.toMatchObject({code: 'network'});
   expect(onSessionExpired).not.toHaveBeenCalled();
+});
+
+test('a refresh that is retried after a restart sends the same request id', async () => {
+  const {fetchGuides, requests, services} = await createExpiredClient({});
+  await Promise.allSettled([fetchGuides()]);
+  await Promise.allSettled([
+    createTokenManager(services, jest.fn()).sendWithToken(() =>
+      Promise.reject(new AppError('unauthenticated').body),
+    ),
+  ]);
+  const [first, second] = requests.filter(
+    ({route}) => route === 'POST /auth/refresh',
+  );
+  expect(first.body.requestId).toEqual(expect.any(String));
+  expect(second.body).toEqual(first.body);
 });
 
 test('a request of a signed-out user is not retried with the next user’s token', async () => {

@@ -30,10 +30,10 @@ export const createSignInRouter = ({
   });
 
   router.post('/auth/refresh', async ({body}, response) => {
-    const {refreshToken} = parseInput(refreshSchema, body);
+    const input = parseInput(refreshSchema, body);
     response.json(
       await database.runWrite(db =>
-        refreshSession(db, refreshToken, getCurrentTime().toISOString()),
+        refreshSession(db, input, getCurrentTime().toISOString()),
       ),
     );
   });

@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import dayjs from 'dayjs';
-import type {Session, User} from '../../../domain/api/auth';
+import type {RefreshInput, Session, User} from '../../../domain/api/auth';
 import {AppError} from '../../../domain/errors';
 import type {Connection} from '../database/connection';
 import {computeSha256} from '../hash';
@@ -14,14 +14,16 @@ const createSession = (
   db: Connection,
   userId: number,
   now: string,
+  retryHash: string | null = null,
 ): Session => {
   const sessionToken = generateToken();
   const refreshToken = generateToken();
   db.insertRow(
-    `INSERT INTO sessions (userId, sessionHash, sessionExpiresAt, refreshHash, refreshExpiresAt)
-     VALUES (@userId, @sessionHash, @sessionExpiresAt, @refreshHash, @refreshExpiresAt)`,
+    `INSERT INTO sessions (userId, sessionHash, sessionExpiresAt, refreshHash, refreshExpiresAt, retryHash)
+     VALUES (@userId, @sessionHash, @sessionExpiresAt, @refreshHash, @refreshExpiresAt, @retryHash)`,
     {
       userId,
+      retryHash,
       sessionHash: computeSha256(sessionToken),
       sessionExpiresAt: dayjs(now)
         .add(SESSION_TOKEN_LIFETIME_HOURS, 'hour')
@@ -57,20 +59,34 @@ export const signInUser = (
   return createSession(db, upsertUser(db, user), now);
 };
 
-/** Replaces the session that `refreshToken` belongs to, which invalidates both of its tokens. */
+/**
+ * Replaces the session that `refreshToken` belongs to, which invalidates both of its tokens. A repeat
+ * with the same `requestId` replaces the session that the first attempt created, if that is unused.
+ */
 export const refreshSession = (
   db: Connection,
-  refreshToken: string,
+  {refreshToken, requestId}: RefreshInput,
   now: string,
 ): Session => {
+  const retryHash = requestId
+    ? computeSha256(`${refreshToken}:${requestId}`)
+    : null;
   const session = db.findRow<{userId: number}>(
-    'DELETE FROM sessions WHERE refreshHash = @hash AND refreshExpiresAt > @now RETURNING userId',
-    {hash: computeSha256(refreshToken), now},
+    `DELETE FROM sessions WHERE (refreshHash = @hash OR retryHash = @retryHash) AND refreshExpiresAt > @now
+     RETURNING userId`,
+    {hash: computeSha256(refreshToken), retryHash, now},
   );
   if (!session) {
     throw new AppError('unauthenticated');
   }
-  return createSession(db, session.userId, now);
+  return createSession(db, session.userId, now, retryHash);
+};
+
+export const clearRetryHash = (db: Connection, sessionId: number): void => {
+  db.runStatement(
+    'UPDATE sessions SET retryHash = NULL WHERE id = @sessionId',
+    {sessionId},
+  );
 };
 
 export const authenticateSession = (
@@ -78,8 +94,12 @@ export const authenticateSession = (
   sessionToken: string,
   now: string,
 ) => {
-  const session = db.findRow<{id: number; userId: number}>(
-    'SELECT id, userId FROM sessions WHERE sessionHash = @hash AND sessionExpiresAt > @now',
+  const session = db.findRow<{
+    id: number;
+    userId: number;
+    retryHash: string | null;
+  }>(
+    'SELECT id, userId, retryHash FROM sessions WHERE sessionHash = @hash AND sessionExpiresAt > @now',
     {hash: computeSha256(sessionToken), now},
   );
   if (!session) {

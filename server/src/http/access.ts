@@ -1,5 +1,5 @@
 import type {RequestHandler} from 'express';
-import {authenticateSession} from '../auth/sessions';
+import {authenticateSession, clearRetryHash} from '../auth/sessions';
 import type {AppDependencies} from '../dependencies';
 import {createScope} from '../organizations/membership';
 import type {Actor, Scope} from '../scope';
@@ -16,7 +16,7 @@ declare module 'express-serve-static-core' {
 }
 
 export const requireSession =
-  ({database, getCurrentTime}: AppDependencies): RequestHandler =>
+  ({database, getCurrentTime, logger}: AppDependencies): RequestHandler =>
   (request, _response, next) => {
     const sessionToken =
       /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
@@ -24,6 +24,12 @@ export const requireSession =
     const session = database.runRead(db =>
       authenticateSession(db, sessionToken, now),
     );
+    if (session.retryHash !== null) {
+      // Not awaited, so that a read never waits for a long write. A later refresh queues behind it.
+      database
+        .runWrite(db => clearRetryHash(db, session.id))
+        .catch(error => logger.error(error, 'Clearing retryHash failed'));
+    }
     request.sessionId = session.id;
     request.actor = {userId: session.userId, now};
     next();
