@@ -15,7 +15,11 @@ CREATE UNIQUE INDEX pendingInvitesByEmail ON invites (orgId, email) WHERE status
 -- Has rows while the database file may still hold the bytes of a deleted organization.
 CREATE TABLE pendingPurges (id INTEGER PRIMARY KEY) STRICT;
 
+-- The deleted organizations whose media directory may still exist.
+CREATE TABLE pendingMediaDeletions (orgUuid TEXT PRIMARY KEY) STRICT;
+
 CREATE TRIGGER requestPurge AFTER DELETE ON organizations
 BEGIN
   INSERT INTO pendingPurges (id) VALUES (NULL);
+  INSERT OR IGNORE INTO pendingMediaDeletions (orgUuid) VALUES (old.uuid);
 END;

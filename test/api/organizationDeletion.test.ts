@@ -55,6 +55,7 @@ test('every table of organization data cascades from organizations', () => {
       'users',
       'sessions',
       'pendingPurges',
+      'pendingMediaDeletions',
       ...cascadingTables.map(({name}) => name),
     ]),
   );

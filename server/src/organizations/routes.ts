@@ -1,5 +1,3 @@
-import {rm} from 'node:fs/promises';
-import path from 'node:path';
 import {Router} from 'express';
 import {pageQuerySchema} from '../../../domain/api/common';
 import {
@@ -16,6 +14,7 @@ import {createHandlers} from '../http/handlers';
 import {limitByUser} from '../http/rateLimits';
 import {acceptInvite} from './acceptInvite';
 import {deleteAccount, listSolelyOwnedOrganizations} from './account';
+import {deletePendingMedia} from './deletePendingMedia';
 import {listInvites, revokeInvite, sendInvite} from './invites';
 import {
   changeRole,
@@ -32,12 +31,14 @@ import {
 } from './organizations';
 
 /** The routes that a user can call before choosing an organization. */
-export const createAccountRouter = ({
-  database,
-  mediaDirectory,
-  rateLimits,
-}: AppDependencies): Router => {
+export const createAccountRouter = (dependencies: AppDependencies): Router => {
+  const {database, logger, rateLimits} = dependencies;
   const router = Router();
+
+  // Completes a deletion that a crash interrupted.
+  deletePendingMedia(dependencies).catch(error =>
+    logger.error(error, 'Deleting the media of deleted organizations failed'),
+  );
 
   router.get('/organizations', ({actor, query}, response) => {
     const page = parseInput(pageQuerySchema, query);
@@ -60,10 +61,7 @@ export const createAccountRouter = ({
         createOwnerScope(db, actor, params.id),
       );
       await database.runJob('deleteOrganization', scope, query.confirmName);
-      await rm(path.join(mediaDirectory, scope.orgUuid), {
-        recursive: true,
-        force: true,
-      });
+      await deletePendingMedia(dependencies);
       await database.purgeDeletedData();
       response.status(204).end();
     },
