@@ -138,6 +138,19 @@ describe('allocation to items of 200.00 and 50.00', () => {
     ).toEqual([[1000, 5000]]);
   });
 
+  test('a rejection stays on its item when an earlier payment would fill that item', () => {
+    const entries = [buildPayment(10_000), buildRejection(5000, {itemId: 1})];
+    expect(allocateEntries(entries)).toMatchObject({
+      rejected: [0, 5000],
+      paymentShares: [[10_000, 0]],
+    });
+  });
+
+  test('a rejection that fits on its item moves no earlier payment', () => {
+    const entries = [buildPayment(10_000), buildRejection(3000, {itemId: 1})];
+    expect(allocateEntries(entries).paymentShares).toEqual([[8000, 2000]]);
+  });
+
   test('recovery follows the rejected amounts', () => {
     const entries = [
       buildRejection(4000, {itemId: 1}),

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {allocateToItems} from '../../domain/ledger/allocation';
 import {calculateTotals, isRecoveryPayment} from '../../domain/ledger/totals';
 import {
   buildDisputedRejection,
@@ -8,7 +9,14 @@ import {
 } from './builders';
 
 const actionArbitrary = fc.record({
-  type: fc.constantFrom('pay', 'payWon', 'reject', 'rejectAndWin', 'void'),
+  type: fc.constantFrom(
+    'pay',
+    'payWon',
+    'reject',
+    'rejectItem',
+    'rejectAndWin',
+    'void',
+  ),
   percentage: fc.integer({min: 1, max: 100}),
   procedureCode: fc.constantFrom(null, 'P0', 'P1', 'unknown'),
 });
@@ -19,7 +27,8 @@ const applyAction = (
   itemTotals,
   {type, percentage, procedureCode},
 ) => {
-  const totals = calculateTotals(buildLedger(entries, itemTotals));
+  const ledger = buildLedger(entries, itemTotals);
+  const totals = calculateTotals(ledger);
   const takeShare = amount => Math.ceil((amount * percentage) / 100);
 
   if (type === 'void') {
@@ -37,6 +46,12 @@ const applyAction = (
       parts: [{procedureCode, amount}],
     });
     return amount > 0 ? [...entries, payment] : entries;
+  }
+  if (type === 'rejectItem') {
+    const amount = takeShare(allocateToItems(ledger, totals).open[0]);
+    return amount > 0
+      ? [...entries, buildRejection(amount, {itemId: 0})]
+      : entries;
   }
   const amount = takeShare(totals.open);
   const rejection =

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {allocateToItems} from '../../domain/ledger/allocation';
 import {calculateTotals, excludeVoided} from '../../domain/ledger/totals';
-import {sumAmounts} from '../../domain/money';
+import {sumAmounts, sumBy} from '../../domain/money';
 import {ledgerArbitrary} from './ledgerArbitrary';
 
 const assertForAnyLedger = assertion =>
@@ -56,5 +56,26 @@ test('no item amount is negative', () => {
   assertForAnyLedger(({allocation: {open, rejected, sharesByPayment}}) => {
     const amounts = [open, rejected, ...sharesByPayment.values()].flat();
     expect(Math.min(...amounts)).toBeGreaterThanOrEqual(0);
+  });
+});
+
+test('an item that is lowered to the rejections which name it keeps them all', () => {
+  assertForAnyLedger(({ledger}) => {
+    const [firstItem, ...otherItems] = ledger.items;
+    const namedAmount = sumBy(
+      excludeVoided(ledger.rejections),
+      ({itemId, amount}) => (itemId === firstItem.id ? amount : 0),
+    );
+    const editedLedger = {
+      ...ledger,
+      items: [
+        {...firstItem, total: namedAmount},
+        ...otherItems,
+        {id: 99, procedureCode: 'new', total: firstItem.total - namedAmount},
+      ],
+    };
+    expect(
+      allocateToItems(editedLedger, calculateTotals(editedLedger)).rejected[0],
+    ).toBe(namedAmount);
   });
 });

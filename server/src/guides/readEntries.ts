@@ -71,7 +71,8 @@ export const readRejections = (
   const rows = db.getRows<
     EntryRow<Omit<Rejection, 'claimableAmount' | 'disputes'>>
   >(
-    `SELECT r.id, r.uuid, g.uuid AS guideId, i.uuid AS guideItemId, r.procedureCode, r.amount,
+    `SELECT r.id, r.uuid, g.uuid AS guideId, i.uuid AS guideItemId, r.amount,
+       coalesce(i.procedureCode, r.procedureCode) AS procedureCode,
        r.reasonCode, ${buildReasonTextColumn('r')}, r.rejectedOn, r.acceptedAt, r.state, r.disputeDeadline,
        b.uuid AS importBatchId, r.createdAt, r.voidedAt, r.voidReason
      FROM rejections r
