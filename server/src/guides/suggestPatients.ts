@@ -6,13 +6,13 @@ import {
   type SuggestionQuery,
 } from '../../../domain/api/suggestions';
 import type {Connection} from '../database/connection';
+import {buildTrigramQuery} from '../lists/guideSearch';
+import {resolveFilter} from '../rollups/dimensions';
 import type {Scope} from '../scope';
 
 /** These two limits keep the cost of a request independent of the number of guides. */
 const MAX_PREFIX_MATCH_COUNT = 200;
 const MAX_SUBSTRING_MATCH_COUNT = 1000;
-/** The full-text index accepts single trigrams only, as quoted strings. */
-const TRIGRAM_PATTERN = /[^"]{3}/gu;
 
 type PatientRow = Omit<PatientSuggestion, 'procedureCodes'> & {id: number};
 
@@ -25,7 +25,7 @@ const SELECT_LATEST_GUIDES = `
     (SELECT max(id) FROM guides WHERE orgId = @orgId AND patientKey = matches.patientKey)
   JOIN agreements agreement ON agreement.id = g.agreementId
   JOIN doctors doctor ON doctor.id = g.doctorId
-  ORDER BY agreement.uuid IS @agreementId DESC, g.id DESC`;
+  ORDER BY agreement.id IS @agreementId DESC, g.id DESC`;
 
 /** A loose index scan: one seek for each patient, however many guides the patient has. */
 const SELECT_BY_PREFIX = `
@@ -56,16 +56,13 @@ const SELECT_BY_SUBSTRING = `
 const findPatients = (
   db: Connection,
   terms: string[],
-  params: {orgId: number; agreementId: string | null},
+  params: {orgId: number; agreementId: number | null},
 ): PatientRow[] => {
   const prefixMatches = db.getRows<PatientRow>(SELECT_BY_PREFIX, {
     ...params,
     prefix: terms.join(' '),
   });
-  const phrases = terms
-    .flatMap(term => term.match(TRIGRAM_PATTERN) ?? [])
-    .map(trigram => `"${trigram}"`)
-    .join(' ');
+  const phrases = buildTrigramQuery(terms);
   if (prefixMatches.length > 0 || phrases === '') {
     return prefixMatches;
   }
@@ -85,15 +82,16 @@ const readProcedureCodes = (db: Connection, guideId: number): string[] =>
 /** Suggests the patients that match `q`: those of `agreementId` first, then the most recent. */
 export const suggestPatients = (
   db: Connection,
-  {orgId}: Scope,
-  {q = '', agreementId}: SuggestionQuery,
+  scope: Scope,
+  query: SuggestionQuery,
 ): {items: PatientSuggestion[]} => {
-  const terms = splitSearchTerms(q);
+  const {orgId, agreementId} = resolveFilter(db, scope, query);
+  const terms = splitSearchTerms(query.q ?? '');
   if (terms.length === 0) {
     return {items: []};
   }
   return {
-    items: findPatients(db, terms, {orgId, agreementId: agreementId ?? null})
+    items: findPatients(db, terms, {orgId, agreementId})
       .slice(0, MAX_PATIENT_SUGGESTION_COUNT)
       .map(({id, ...row}) => ({
         ...row,

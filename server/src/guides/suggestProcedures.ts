@@ -6,7 +6,7 @@ import {
 } from '../../../domain/api/suggestions';
 import {toMoney, type Cents} from '../../../domain/money';
 import type {Connection} from '../database/connection';
-import {findRecord} from '../database/records';
+import {getRecord} from '../database/records';
 import type {Scope} from '../scope';
 
 type ProcedureRow = Omit<ProcedureSuggestion, 'unitPrice'> & {
@@ -33,7 +33,9 @@ export const suggestProcedures = (
 ): {items: ProcedureSuggestion[]} => {
   const rows = db.getRows<ProcedureRow>(SELECT_PROCEDURES, {
     orgId: scope.orgId,
-    agreementId: findRecord(db, scope, 'agreements', agreementId)?.id ?? null,
+    agreementId: agreementId
+      ? getRecord(db, scope, 'agreements', agreementId).id
+      : null,
   });
   return {
     items: filterProcedures(rows, q)

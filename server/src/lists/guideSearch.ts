@@ -1,4 +1,4 @@
-import {normalizeText} from '../../../domain/text';
+import {containsTerms, splitSearchTerms} from '../../../domain/api/suggestions';
 import type {Connection} from '../database/connection';
 
 /** Above this many candidates, scanning in list order finds a page sooner than sorting them. */
@@ -30,16 +30,21 @@ const splitIntoTrigrams = (term: string): string[] => {
   );
 };
 
+/** Builds a `guideSearch MATCH` query for a superset of the texts that contain every term. Empty when all are too short. */
+export const buildTrigramQuery = (terms: string[]): string =>
+  terms
+    .flatMap(splitIntoTrigrams)
+    .map(trigram => `"${trigram.replaceAll('"', '""')}"`)
+    .join(' ');
+
 /** Returns null when the search is too broad, or too short, for the trigram index. */
 const findCandidateIds = (
   db: Connection,
   terms: string[],
   doctorIds: string,
 ): number[] | null => {
-  const phrases = terms
-    .flatMap(splitIntoTrigrams)
-    .map(trigram => `"${trigram.replaceAll('"', '""')}"`);
-  if (phrases.length === 0) {
+  const phrases = buildTrigramQuery(terms);
+  if (phrases === '') {
     return null;
   }
   const rows = db.getRows<{id: number}>(
@@ -47,7 +52,7 @@ const findCandidateIds = (
      UNION ALL
      SELECT rowid FROM guideSearch WHERE guideSearch MATCH @phrases
      LIMIT ${MAX_CANDIDATE_COUNT + 1}`,
-    {phrases: phrases.join(' '), doctorIds},
+    {phrases, doctorIds},
   );
   return rows.length > MAX_CANDIDATE_COUNT ? null : rows.map(row => row.id);
 };
@@ -59,10 +64,7 @@ export const buildGuideSearch = (
   text: string,
   guideAlias: string,
 ): GuideSearch | null => {
-  const terms = normalizeText(text)
-    .split(/[\s\0]/)
-    .filter(Boolean)
-    .slice(0, MAX_TERM_COUNT);
+  const terms = splitSearchTerms(text).slice(0, MAX_TERM_COUNT);
   if (terms.length === 0) {
     return null;
   }
@@ -71,9 +73,7 @@ export const buildGuideSearch = (
       'SELECT id, name FROM doctors WHERE orgId = @orgId',
       {orgId},
     )
-    .filter(({name}) =>
-      terms.every(term => normalizeText(name).includes(term)),
-    );
+    .filter(({name}) => containsTerms(name, terms));
   const doctorIds = JSON.stringify(doctors.map(doctor => doctor.id));
   const candidateIds = findCandidateIds(db, terms, doctorIds);
 

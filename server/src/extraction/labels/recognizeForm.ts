@@ -59,13 +59,11 @@ const matchLabels = (
   {definitions}: Vocabulary,
 ): Label[] => {
   const wordings = definitions.flatMap(([boxNumber, texts, role]) =>
-    texts
-      .split('|')
-      .map(text => ({
-        boxNumber: String(boxNumber || ''),
-        letters: toLetters(text),
-        role,
-      })),
+    texts.split('|').map(text => ({
+      boxNumber: String(boxNumber || ''),
+      letters: toLetters(text),
+      role,
+    })),
   );
   return captions.flatMap(caption => {
     const wording = findMaximum(wordings, candidate =>
