@@ -101,6 +101,14 @@ describe('rows', () => {
     ['a sum labelled in the procedure column', ';;Parcial;30,00'],
     ['a guide’s own total', '2;Total da guia;;20,00'],
     ['a total that is not the sum', 'TOTAL 2 GUIAS;;;28,50'],
+    ['a spreadsheet’s subtotal', '2 Total;;;20,00'],
+    [
+      'a patient’s total beside the guide number',
+      '2;Total do beneficiário;;20,00',
+    ],
+    ['an unlabelled sum beside the guide number', '2;Bia;;20,00'],
+    ['a total that counts the guides', '2 guias;;;30,00'],
+    ['a total that counts the procedures', ';Total;2;30,00'],
     ['a page number in the amount column', ';;;Página 1 de 2'],
     ['a repeated header in another case', HEADER.toUpperCase()],
   ])('skip %s', (_, row) => {
@@ -122,9 +130,45 @@ describe('rows', () => {
       '204790,00;;;5,00',
       ['204790', 500, 0],
     ],
+    [
+      'a guide number that starts like a label',
+      'SUM-3;;;5,00',
+      ['SUM-3', 500, 0],
+    ],
+    ['a guide’s further amount without a code', '2;Bia;;5,00', ['2', 500, 0]],
+    ['an amount with a direction mark', '3;;;\u200e5,00', ['3', 500, 0]],
     ['a withheld tax', 'IRRF;;;-1,50', ['IRRF', -150, 0]],
   ])('keep %s', (_, row, expected) => {
     expect(readAfterTwoLines(row)).toEqual([expected]);
+  });
+
+  test('skip a guide’s total that is labelled in an unmapped column', () => {
+    expect(
+      readAmounts('Guia;Descrição;Pago\n1;Consulta;90,00\n1;Total;90,00'),
+    ).toEqual([['1', 9000, 0]]);
+  });
+
+  test('skip a guide’s sum above items that repeat its number', () => {
+    expect(
+      readAmounts(`${HEADER}\n1;Ana;;30,00\n1;Ana;101;10,00\n1;Ana;102;20,00`),
+    ).toEqual([
+      ['1', 1000, 0],
+      ['1', 2000, 0],
+    ]);
+  });
+
+  test('keep a repeat visit that is rejected in "Total" too', () => {
+    expect(
+      readAmounts('Guia;Pago;Glosado;Tipo\n1;0;10,00;Total\n1;0;10,00;Total'),
+    ).toHaveLength(2);
+  });
+
+  test('leave a subtotal out of its heading’s sum', () => {
+    expect(
+      readContent(
+        `${HEADER}\n1;Ana;;30,00\n;;101;10,00\n;;102;20,00\n;;Parcial;30,00`,
+      ).lines,
+    ).toMatchObject([{unclear: false}, {unclear: false}]);
   });
 
   test('keep a line whose kind of rejection is "Total"', () => {
@@ -202,6 +246,38 @@ describe('the guess', () => {
         'Guia;Valor Líquido Pago;ISS;Valor Liberado\n1;95,00;5,00;100,00',
       ),
     ).toEqual({guideNumber: 'Guia', paidAmount: 'Valor Liberado'});
+  });
+
+  test.each([
+    ['Valor Bruto', 'Guia;Valor Bruto;IRRF;Valor Líquido'],
+    ['Valor Liberado', 'Guia;Valor Liberado;Tributos;Valor Pago'],
+  ])('takes %s, from which the tax is withheld', (paidAmount, header) => {
+    expect(guessColumns(`${header}\n1;100,00;1,50;98,50`)).toEqual({
+      guideNumber: 'Guia',
+      paidAmount,
+    });
+  });
+
+  test.each([
+    ['Lote Pagamento', '8812', 'Valor'],
+    ['Payment Ref', '881234', 'Amount Paid'],
+    ['Pagamento', '20261001', 'Valor'],
+    ['Pago', '1', 'Valor Pago'],
+  ])(
+    'does not take %s with the value %s for the amount',
+    (name, value, expected) => {
+      expect(
+        guessColumns(`Guia;${name};${expected}\n5001;${value};170,00`)
+          .paidAmount,
+      ).toBe(expected);
+    },
+  );
+
+  test('takes a Glosa column that looks like codes for amounts when it adds up', () => {
+    expect(
+      guessColumns('Guia;Apresentado;Pago;Glosa\n1;2700,50;1500,50;1200')
+        .rejectedAmount,
+    ).toBe('Glosa');
   });
 
   test('takes a Glosa column of codes for reasons', () => {

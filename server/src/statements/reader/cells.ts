@@ -1,7 +1,7 @@
 import {normalizeText} from '../../../../domain/text';
 
 const TOTAL_LABEL =
-  /^\W*((valor|vl\.?|grand|page) )?((sub[ -]?)?tota(l|ls|is)|soma|somat[oó]rio|sum)\b/i;
+  /^\W*((valor|vl\.?|grand|page) )?((sub[ -]?)?tota(l|ls|is)|soma|somat[oó]rio|sum)\b(?!-\d)/i;
 
 /** Column names with the same key name the same column. */
 export const getColumnKey = (name: string): string =>

@@ -18,8 +18,10 @@ export const NAME_PATTERNS = {
   billed:
     /informad|apresentad|cobrad|faturad|billed|charge|claimed|submitted|\bunit/,
   amount: /valor|\bvlr?\b|amount|\bamt\b|value|total/,
-  deduction:
-    /impost|\b(ir|irrf|iss|inss|pis|cofins|csll|tax)\b|retid|retenc|withh|descont|discount|copa|franquia|deductible/,
+  tax: /impost|tribut|\b(ir|irrf|iss|inss|pis|cofins|csll|tax|taxes)\b|retid|retenc|withh/,
+  deduction: /descont|discount|copa|franquia|deductible|\btaxa\b/,
+  attribute:
+    /\b(lote|batch|ordem|order|ref|referencia|reference|protocolo|ano|year|mes|month|competencia|forma|method|tipo|type|status|situacao|banco|bank)\b/,
   count: /\bqt|quant|\bseq|%|percent/,
   code: /\bcod|\bcd\b|\bn[or]?\b|\bnum|\bid\b/,
   date: /\bdat[ae]\b|\bdt\b/,

@@ -52,28 +52,27 @@ const findColumnIndexes = (columns: string[], columnMap: ColumnMap) => {
 /** Returns a function that picks the cells of `columnMap` from a row. */
 export const createRowMapper = (columns: string[], columnMap: ColumnMap) => {
   const indexes = findColumnIndexes(columns, columnMap);
-  return ({rowNumber, cells}: TableRow): MappedRow => {
-    const getCell = (role: ColumnRole) => {
-      const index = indexes.get(role);
-      return index === undefined ? '' : (cells[index] ?? '');
-    };
-    return {
-      rowNumber,
-      cells,
-      paidAmount: getCell('paidAmount'),
-      rejectedAmount: getCell('rejectedAmount'),
-      guideNumber: removePlaceholder(getCell('guideNumber')),
-      procedureCode: removePlaceholder(getCell('procedureCode')),
-      patientName: removePlaceholder(getCell('patientName')),
-      reasonCode: removePlaceholder(getCell('reasonCode')),
-      reasonText: removePlaceholder(getCell('reasonText')),
-      paidOn: removePlaceholder(getCell('paidOn')),
-    };
+  const getCell = (cells: string[], role: ColumnRole) => {
+    const index = indexes.get(role);
+    return index === undefined ? '' : (cells[index] ?? '');
   };
+  return ({rowNumber, cells}: TableRow): MappedRow => ({
+    rowNumber,
+    cells,
+    paidAmount: getCell(cells, 'paidAmount'),
+    rejectedAmount: getCell(cells, 'rejectedAmount'),
+    guideNumber: removePlaceholder(getCell(cells, 'guideNumber')),
+    procedureCode: removePlaceholder(getCell(cells, 'procedureCode')),
+    patientName: removePlaceholder(getCell(cells, 'patientName')),
+    reasonCode: removePlaceholder(getCell(cells, 'reasonCode')),
+    reasonText: removePlaceholder(getCell(cells, 'reasonText')),
+    paidOn: removePlaceholder(getCell(cells, 'paidOn')),
+  });
 };
 
 const isLabelledTotal = (row: MappedRow) => {
-  if (isTotalLabel(row.guideNumber)) {
+  // A spreadsheet's Subtotal command writes "204790 Total".
+  if (isTotalLabel(row.guideNumber) || /\stotal$/i.test(row.guideNumber)) {
     return true;
   }
   if (/^\S*\d/.test(row.procedureCode)) {

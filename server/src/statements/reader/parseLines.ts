@@ -21,6 +21,7 @@ export interface ParsedLine extends StatementLine {
 }
 
 export interface ParsedRow extends ParsedLine {
+  cells: string[];
   /** The amount cells that hold a number. A heading or total says nothing about the others. */
   printedRoles: AmountRole[];
 }
@@ -121,6 +122,7 @@ export const parseLines = (
       paidOn: readDate(row),
       unclear: !columnMap.rejectedAmount && (reasonCode ?? reasonText) !== null,
       decision: {},
+      cells: row.cells,
       printedRoles: AMOUNT_ROLES.filter(role => /\d/.test(row[role])),
     };
   });

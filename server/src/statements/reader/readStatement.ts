@@ -9,13 +9,9 @@ import type {IsoDate} from '../../../../domain/dates';
 import {AppError} from '../../../../domain/errors';
 import {assertAligned, createRowMapper, findSkipReason} from './mapRows';
 import {parseLines, resolveDecimalMark, type ParsedLine} from './parseLines';
-import {
-  findItems,
-  findUnlabelledTotals,
-  inheritFromParent,
-  isHeading,
-} from './structure';
+import {findItems, inheritFromParent, isHeading} from './structure';
 import type {Table} from './table';
+import {findGuideTotals, findSectionTotals} from './totalRows';
 
 export interface Statement {
   lines: ParsedLine[];
@@ -60,13 +56,19 @@ export const readStatement = (
   );
   const parsedRows = parseLines(dataRows, {...columnMap, decimalMark}, today);
 
-  const itemsByParent = findItems(parsedRows);
-  const headings = new Set([...itemsByParent.keys()].filter(isHeading));
-  headings.forEach(row => skipReasons.set(row.rowNumber, 'heading'));
-  findUnlabelledTotals(parsedRows, headings).forEach(row =>
-    skipReasons.set(row.rowNumber, 'total'),
+  const headings = [...findItems(parsedRows).keys()].filter(isHeading);
+  const guideTotals = findGuideTotals(parsedRows);
+  const sectionTotals = findSectionTotals(
+    parsedRows,
+    new Set([...headings, ...guideTotals]),
   );
-  itemsByParent.forEach(inheritFromParent);
+  for (const row of [...guideTotals, ...sectionTotals]) {
+    skipReasons.set(row.rowNumber, 'total');
+  }
+  headings.forEach(row => skipReasons.set(row.rowNumber, 'heading'));
+  findItems(parsedRows.filter(row => !sectionTotals.has(row))).forEach(
+    inheritFromParent,
+  );
 
   const lines = parsedRows.filter(isKept);
   if (lines.length === 0) {
