@@ -242,7 +242,7 @@ export interface LineGroup {
   /** What `rejectRest` rejects, or rejected. */
   shortfall: Money;
   suggestions: Suggestion[];
-  /** For a `duplicate` hold, the lines that pair with no posted amount. */
+  /** For a `duplicate` hold, the lines that are likely new. */
   unpostedLineIds: string[];
 }
 

@@ -1,5 +1,12 @@
 import {AppError} from '../errors';
-import type {DecisionAction, Difference, Hold, LineDecision} from './types';
+import type {LineComparison} from './duplicates';
+import type {
+  DecisionAction,
+  Difference,
+  Hold,
+  LineDecision,
+  StatementLine,
+} from './types';
 
 /** The state of one guide's lines that the user saw when deciding. */
 export interface DecisionContext {
@@ -72,4 +79,19 @@ export const getDecisionEffect = (
     return applyToAll({rejectRest: true});
   }
   throw new AppError('decision_not_applicable');
+};
+
+/** The decision of `postNew` on one line: it posts the amounts that are new, and no others. */
+export const getNewAmountsDecision = (
+  {line, hasNewPayment, hasNewRejection}: LineComparison<StatementLine>,
+  entryCount: number,
+): LineDecision => {
+  if (!hasNewPayment && !hasNewRejection) {
+    return {ignored: true};
+  }
+  return {
+    reviewedEntryCount: entryCount,
+    ...(line.rejectedAmount !== 0 && !hasNewRejection && {paymentOnly: true}),
+    ...(line.paidAmount !== 0 && !hasNewPayment && {rejectionOnly: true}),
+  };
 };

@@ -1,68 +1,129 @@
 import {excludeVoided} from '../ledger/totals';
-import type {Ledger, LedgerEntry} from '../ledger/types';
-import {sumAmounts, type Cents} from '../money';
-import {sumPaid, sumRejected} from './effectiveLines';
+import type {Ledger, PaymentPart} from '../ledger/types';
+import {sumAmounts, sumBy, type Cents} from '../money';
+import {getEffectiveLines, sumPaid, sumRejected} from './effectiveLines';
 import type {StatementLine} from './types';
 
-/** Tells whether one of `lineAmounts`, or their sum, is the amount of one of `entries`. */
-const repeatsAny = (entries: {amount: Cents}[], lineAmounts: Cents[]) => {
-  const amounts = new Set(lineAmounts).add(sumAmounts(lineAmounts));
+/** Tells whether one of `lineAmounts`, their sum or `printedSum` is the amount of one of `entries`. */
+const repeatsAny = (
+  entries: {amount: Cents}[],
+  lineAmounts: Cents[],
+  printedSum: Cents,
+) => {
+  const amounts = new Set([
+    ...lineAmounts,
+    sumAmounts(lineAmounts),
+    printedSum,
+  ]);
   return entries.some(entry => amounts.has(entry.amount));
 };
 
-/** Tells whether one guide's `lines` repeat an entry that the user has not yet compared them with. */
+/**
+ * Tells whether one guide's `printedLines` repeat an entry that the user has not yet compared them with.
+ * Ignored lines still count in the printed sum, or ignoring one part of a posted sum would post the rest.
+ */
 export const repeatsPostedAmount = (
   ledger: Ledger,
-  lines: StatementLine[],
+  printedLines: StatementLine[],
 ): boolean => {
+  const lines = getEffectiveLines(printedLines);
   const reviewedEntryCount = Math.min(
     ...lines.map(line => line.decision.reviewedEntryCount ?? 0),
   );
-  const isUnreviewed = ({sequence}: LedgerEntry) =>
-    sequence >= reviewedEntryCount;
-  const payments = excludeVoided(ledger.payments).filter(isUnreviewed);
-  const rejections = excludeVoided(ledger.rejections).filter(isUnreviewed);
+  const payments = excludeVoided(ledger.payments).filter(
+    ({sequence}) => sequence >= reviewedEntryCount,
+  );
+  const rejections = excludeVoided(ledger.rejections).filter(
+    ({sequence}) => sequence >= reviewedEntryCount,
+  );
   return (
     repeatsAny(
       payments.flatMap(payment => [payment, ...payment.parts]),
       lines.map(line => line.paidAmount),
+      sumPaid(printedLines),
     ) ||
     repeatsAny(
       rejections,
       lines.map(line => line.rejectedAmount),
+      sumRejected(printedLines),
     )
   );
 };
 
-/** Removes one occurrence of `amount` from `amounts` and tells whether there was one. */
-const removeAmount = (amounts: Cents[], amount: Cents): boolean => {
-  const index = amounts.indexOf(amount);
-  if (index !== -1) {
-    amounts.splice(index, 1);
+/** Pairs each of `entries` with lines of its amounts, and returns the paired `lines`. */
+const findPairedLines = (
+  entries: {amount: Cents; parts?: PaymentPart[]}[],
+  lines: StatementLine[],
+  role: 'paidAmount' | 'rejectedAmount',
+): Set<StatementLine> => {
+  const sums = [lines, lines.filter(line => !line.decision.ignored)].map(
+    summedLines => sumBy(summedLines, line => line[role]),
+  );
+  const isPostedAsSum = entries
+    .flatMap(entry => [entry, ...(entry.parts ?? [])])
+    .some(({amount}) => sums.includes(amount));
+  if (isPostedAsSum) {
+    return new Set(lines.filter(line => line[role] !== 0));
   }
-  return index !== -1;
+
+  const pairedLines = new Set<StatementLine>();
+  const pairAmount = ({amount}: {amount: Cents}) => {
+    const match = lines.find(
+      line => line[role] === amount && !pairedLines.has(line),
+    );
+    if (match) {
+      pairedLines.add(match);
+    }
+  };
+  for (const entry of entries) {
+    const pairedCount = pairedLines.size;
+    entry.parts?.forEach(pairAmount);
+    // One statement can itemize a payment that another prints whole.
+    if (pairedLines.size === pairedCount) {
+      pairAmount(entry);
+    }
+  }
+  return pairedLines;
 };
 
-/** Returns the `lines` that remain after each posted amount is paired with one line of that amount. */
-export const findUnpostedLines = <Line extends StatementLine>(
+export interface LineComparison<Line> {
+  line: Line;
+  hasNewPayment: boolean;
+  hasNewRejection: boolean;
+}
+
+/** Tells, for each of one guide's `printedLines` that is not ignored, which of its amounts are not posted yet. */
+export const compareWithPosted = <Line extends StatementLine>(
   ledger: Ledger,
-  lines: Line[],
-): Line[] => {
-  const paidAmounts = excludeVoided(ledger.payments).flatMap(
-    ({amount, parts}) =>
-      parts.length > 0 ? parts.map(part => part.amount) : [amount],
+  printedLines: Line[],
+): LineComparison<Line>[] => {
+  const activeLines = getEffectiveLines(printedLines);
+  // An ignored line pairs first, because the user has already taken it for the repeat.
+  const lines = [
+    ...printedLines.filter(line => line.decision.ignored),
+    ...activeLines,
+  ];
+  const paidLines = findPairedLines(
+    excludeVoided(ledger.payments),
+    lines,
+    'paidAmount',
   );
-  const rejectedAmounts = excludeVoided(ledger.rejections).map(
-    ({amount}) => amount,
+  const rejectedLines = findPairedLines(
+    excludeVoided(ledger.rejections),
+    lines,
+    'rejectedAmount',
   );
-  const isPaidAsSum = paidAmounts.includes(sumPaid(lines));
-  const isRejectedAsSum = rejectedAmounts.includes(sumRejected(lines));
-  return lines.filter(({paidAmount, rejectedAmount}) => {
-    const isPaid =
-      paidAmount > 0 && (isPaidAsSum || removeAmount(paidAmounts, paidAmount));
-    const isRejected =
-      rejectedAmount > 0 &&
-      (isRejectedAsSum || removeAmount(rejectedAmounts, rejectedAmount));
-    return !isPaid && !isRejected;
-  });
+  return activeLines.map(line => ({
+    line,
+    hasNewPayment: line.paidAmount !== 0 && !paidLines.has(line),
+    hasNewRejection: line.rejectedAmount !== 0 && !rejectedLines.has(line),
+  }));
 };
+
+/** Tells whether to offer the line as new. One that repeats a payment is not, or it would be paid twice. */
+export const isLikelyNew = ({
+  line,
+  hasNewPayment,
+  hasNewRejection,
+}: LineComparison<StatementLine>): boolean =>
+  line.paidAmount === 0 ? hasNewRejection : hasNewPayment;

@@ -15,22 +15,18 @@ export const getEffectiveLines = <Line extends StatementLine>(
   // The user voids a reversed payment on the guide, so its negative lines must not be posted too.
   const reversesPayment = sumPaid(activeLines) < 0;
   return activeLines.map(line => {
-    const {asRejected, paymentOnly} = line.decision;
-    const classifiedLine = asRejected
-      ? {
-          ...line,
-          paidAmount: 0,
-          rejectedAmount: line.paidAmount + line.rejectedAmount,
-        }
-      : line;
-    if (!paymentOnly) {
-      return classifiedLine;
+    const {asRejected, paymentOnly, rejectionOnly} = line.decision;
+    if (!asRejected && !paymentOnly && !rejectionOnly) {
+      return line;
     }
-    const {paidAmount} = classifiedLine;
+    const paidAmount = asRejected || rejectionOnly ? 0 : line.paidAmount;
+    const rejectedAmount =
+      line.rejectedAmount + (asRejected ? line.paidAmount : 0);
     return {
       ...line,
-      paidAmount: reversesPayment ? Math.max(0, paidAmount) : paidAmount,
-      rejectedAmount: 0,
+      paidAmount:
+        paymentOnly && reversesPayment ? Math.max(0, paidAmount) : paidAmount,
+      rejectedAmount: paymentOnly ? 0 : rejectedAmount,
     };
   });
 };

@@ -50,6 +50,7 @@ const isUnclear = ({unclear, decision}: StatementLine) =>
 const findHold = (
   ledger: Ledger,
   totals: Totals,
+  printedLines: StatementLine[],
   lines: StatementLine[],
 ): Hold | null => {
   const paid = sumPaid(lines);
@@ -60,7 +61,8 @@ const findHold = (
     notFound: false,
     draft: ledger.submittedOn === null && !submitsDraft,
     reversal: paid < 0 || rejected < 0,
-    duplicate: hasPostedMoney(totals) && repeatsPostedAmount(ledger, lines),
+    duplicate:
+      hasPostedMoney(totals) && repeatsPostedAmount(ledger, printedLines),
     overCap: rejected > 0 && paid + rejected > totals.open + TOLERANCE,
     overpaid:
       paid > totals.open + totals.wonUnpaid + TOLERANCE &&
@@ -95,7 +97,7 @@ export const evaluateLines = (
         : paymentResult,
     ),
     difference,
-    hold: isIgnored ? null : findHold(ledger, totals, effectiveLines),
+    hold: isIgnored ? null : findHold(ledger, totals, lines, effectiveLines),
     openAmount: totals.open,
   };
 };

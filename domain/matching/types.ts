@@ -58,6 +58,8 @@ export interface LineDecision {
   asPaid?: boolean;
   /** Post the paid amount and drop the rejected amount. */
   paymentOnly?: boolean;
+  /** Post the rejected amount and drop the paid amount. */
+  rejectionOnly?: boolean;
   /** The amount in the paid column is a rejection. */
   asRejected?: boolean;
   /** Reject whatever stays open on the guide after posting. */

@@ -167,6 +167,44 @@ describe.each([
     expect(balance).toMatchObject({posted: '0.00', ignored: '100.00'});
   });
 
+  test('postNew ignores a line that an earlier statement itemized', async () => {
+    await applyStatement(
+      clinic,
+      buildStatement('204790;60,00;0', '204790;40,00;0'),
+    );
+    await decideStatement(buildStatement('204790;100,00;0'), [0], 'postNew');
+    expect((await getEntryAmounts()).paid).toEqual(['100.00']);
+  });
+
+  test.each([
+    ['rejection', () => clinic.addRejection(guide, '80.00')],
+    ['payment', () => clinic.recordPayment(guide, '170.00')],
+  ])(
+    'postNew posts the other amount of a line whose %s was typed in',
+    async (_, postEntry) => {
+      await postEntry();
+      await decideStatement(
+        buildStatement('204790;170,00;80,00'),
+        [0],
+        'postNew',
+      );
+      expect(await getEntryAmounts()).toEqual({
+        paid: ['170.00'],
+        rejected: ['80.00'],
+      });
+    },
+  );
+
+  test('ignoring one part of a sum that was typed in leaves the other held', async () => {
+    await clinic.recordPayment(guide, '100.00');
+    const batch = await decideStatement(
+      buildStatement('204790;60,00;0', '204790;40,00;0'),
+      [0],
+      'ignore',
+    );
+    expect(await listHolds(batch)).toEqual([null, 'duplicate']);
+  });
+
   test('post on a duplicate checks the later holds', async () => {
     await clinic.recordPayment(guide, '250.00');
     const batch = await decideStatement(
@@ -316,6 +354,14 @@ describe('in an applied batch', () => {
     await decideLines(batch, [0], 'post');
     await clinic.api.post(`/imports/${batch.id}/undo`);
     expect((await clinic.reloadGuide(guide)).receivedTotal).toBe('0.00');
+  });
+
+  test('held lines keep their agreement from being deleted', async () => {
+    const emptyClinic = await createClinic(server);
+    await applyStatement(emptyClinic, buildStatement('1;10,00;0'));
+    await expect(
+      emptyClinic.api.delete(`/agreements/${emptyClinic.agreement.id}`),
+    ).rejects.toMatchObject({status: 409, code: 'in_use'});
   });
 
   test('no line can be decided after Undo', async () => {

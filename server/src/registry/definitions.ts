@@ -55,7 +55,8 @@ export const REGISTRY_DEFINITIONS: Record<RegistryKind, RegistryDefinition> = {
   agreements: {
     fieldsSql: `'payerName', e.payerName, 'payerCode', e.payerCode, 'columnMap', json(e.columnMap),
       'paymentTermDays', e.paymentTermDays, 'disputeTermDays', e.disputeTermDays`,
-    inUseSql: 'EXISTS (SELECT 1 FROM guides WHERE agreementId = e.id)',
+    inUseSql: `EXISTS (SELECT 1 FROM guides WHERE agreementId = e.id)
+      OR EXISTS (SELECT 1 FROM importBatches WHERE agreementId = e.id AND status = 'applied')`,
     parseBody: (_db, _scope, body) => parseInput(agreementSchema, body),
   },
 };

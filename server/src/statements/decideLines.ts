@@ -1,9 +1,11 @@
 import type {Batch, DecisionInput} from '../../../domain/api/statements';
 import {groupByKey} from '../../../domain/collections';
 import {AppError, createFieldError} from '../../../domain/errors';
-import {getDecisionEffect} from '../../../domain/matching/decisions';
-import {findUnpostedLines} from '../../../domain/matching/duplicates';
-import {getEffectiveLines} from '../../../domain/matching/effectiveLines';
+import {
+  getDecisionEffect,
+  getNewAmountsDecision,
+} from '../../../domain/matching/decisions';
+import {compareWithPosted} from '../../../domain/matching/duplicates';
 import type {
   DecisionAction,
   DecisionKind,
@@ -135,27 +137,20 @@ const recordDecision = (
   }
 };
 
-/** Confirms the duplicate `lines` that pair with no posted amount as new, and ignores the others. */
-const recordNewLines = (db: Connection, lines: StoredLine[]) => {
-  const activeLines = getEffectiveLines(lines);
-  const [{hold, matchGuideId}] = activeLines;
+/** Confirms the amounts of the duplicate `lines` that pair with no posted amount, and ignores the others. */
+const recordNewAmounts = (db: Connection, lines: StoredLine[]) => {
+  const activeLines = lines.filter(line => !line.decision.ignored);
+  const [{hold, matchGuideId, entryCount}] = activeLines;
   if (hold !== 'duplicate' || matchGuideId === null) {
     throw new AppError('decision_not_applicable');
   }
-  const newIds = new Set(
-    findUnpostedLines(loadLedger(db, matchGuideId), activeLines).map(
-      line => line.id,
-    ),
-  );
-  if (newIds.size > 0) {
-    recordDecision(
-      lines,
-      lines.filter(line => newIds.has(line.id)),
-      {action: 'post'},
-    );
-  } else {
-    recordDecision(lines, lines, {action: 'ignore'});
-  }
+  const comparisons = compareWithPosted(loadLedger(db, matchGuideId), lines);
+  activeLines.forEach((line, index) => {
+    line.decision = {
+      ...line.decision,
+      ...getNewAmountsDecision(comparisons[index], entryCount),
+    };
+  });
 };
 
 /** Refuses a `post` or `submit` that leaves every line under the hold that it had. */
@@ -207,7 +202,7 @@ export const decideLines = (
 
   for (const group of groups) {
     if (action === 'postNew') {
-      recordNewLines(db, group);
+      recordNewAmounts(db, group);
     } else {
       recordDecision(group, group.filter(isSelected), input);
     }

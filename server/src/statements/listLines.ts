@@ -7,7 +7,10 @@ import type {
   Suggestion,
 } from '../../../domain/api/statements';
 import {groupByKey} from '../../../domain/collections';
-import {findUnpostedLines} from '../../../domain/matching/duplicates';
+import {
+  compareWithPosted,
+  isLikelyNew,
+} from '../../../domain/matching/duplicates';
 import {getEffectiveLines} from '../../../domain/matching/effectiveLines';
 import {toCents, toMoney} from '../../../domain/money';
 import {normalizeText} from '../../../domain/text';
@@ -123,9 +126,9 @@ const toLineGroup = (
     suggestions,
     unpostedLineIds:
       hold === 'duplicate' && matchGuideId !== null
-        ? findUnpostedLines(loadLedger(db, matchGuideId), activeLines).map(
-            line => line.uuid,
-          )
+        ? compareWithPosted(loadLedger(db, matchGuideId), lines)
+            .filter(isLikelyNew)
+            .map(({line}) => line.uuid)
         : [],
   };
 };

@@ -17,7 +17,7 @@ const MEASURES = {
   held: 'sum(iif(hold IS NULL, 0, paidAmount))',
   ignored: 'sum(iif(hold IS NULL, paidAmount - effectivePaid, 0))',
   reclassified:
-    'sum(iif(hold IS NULL AND effectiveRejected > 0, paidAmount - effectivePaid, 0))',
+    'sum(iif(hold IS NULL AND effectiveRejected > max(0, rejectedAmount), paidAmount - effectivePaid, 0))',
   paymentCount: 'sum(paymentCount)',
   rejectionCount: 'sum(rejectionCount)',
 };
