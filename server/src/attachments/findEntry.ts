@@ -18,7 +18,13 @@ interface PrintedIdentity {
 
 type Similarity = 'same' | 'similar' | 'different' | 'unknown';
 
-const CONFIDENCE = {both: 0.99, code: 0.9, name: 0.85, doubtful: 0.6, none: 0};
+/** The confidence of a match, by the similarity of the code and then of the name. */
+const CONFIDENCES: Record<Similarity, Record<Similarity, number>> = {
+  same: {same: 0.99, similar: 0.97, unknown: 0.9, different: 0.6},
+  similar: {same: 0.88, similar: 0.7, unknown: 0, different: 0},
+  unknown: {same: 0.85, similar: 0.5, unknown: 0, different: 0},
+  different: {same: 0.55, similar: 0.3, unknown: 0, different: 0},
+};
 
 const toWords = (name: string): string[] =>
   normalizeText(name)
@@ -53,26 +59,28 @@ const compareCodes = (
   if (!a || !b) {
     return 'unknown';
   }
-  return a === b ? 'same' : 'different';
+  if (a === b) {
+    return 'same';
+  }
+  return distance(a, b) === 1 ? 'similar' : 'different';
 };
 
+/** A doubtful reading can support a match, but cannot contradict one. */
+const discountDoubt = (similarity: Similarity, confidence: number) =>
+  similarity === 'different' && confidence < LOW_CONFIDENCE_THRESHOLD
+    ? 'unknown'
+    : similarity;
+
 const scoreEntry = (entry: RegistryEntry, printed: PrintedIdentity): number => {
-  const name = compareNames(entry.name, printed.name);
-  const code = compareCodes(entry.code, printed.code);
-  const isCodeReliable = printed.codeConfidence >= LOW_CONFIDENCE_THRESHOLD;
-  const isNameReliable = printed.nameConfidence >= LOW_CONFIDENCE_THRESHOLD;
-  if (code === 'same') {
-    if (name === 'same' || name === 'similar') {
-      return CONFIDENCE.both;
-    }
-    const isContradicted = name === 'different' && isNameReliable;
-    return isContradicted ? CONFIDENCE.doubtful : CONFIDENCE.code;
-  }
-  const isContradicted = code === 'different' && isCodeReliable;
-  if (name === 'same') {
-    return isContradicted ? CONFIDENCE.doubtful : CONFIDENCE.name;
-  }
-  return name === 'similar' ? CONFIDENCE.doubtful / 2 : CONFIDENCE.none;
+  const code = discountDoubt(
+    compareCodes(entry.code, printed.code),
+    printed.codeConfidence,
+  );
+  const name = discountDoubt(
+    compareNames(entry.name, printed.name),
+    printed.nameConfidence,
+  );
+  return CONFIDENCES[code][name];
 };
 
 /** Returns the entry that matches `printed` best, or undefined when none matches or two tie. */
@@ -82,7 +90,7 @@ export const findEntry = (
 ): {uuid: string; confidence: number} | undefined => {
   const [best, runnerUp] = entries
     .map(entry => ({uuid: entry.uuid, confidence: scoreEntry(entry, printed)}))
-    .filter(({confidence}) => confidence > CONFIDENCE.none)
+    .filter(({confidence}) => confidence > 0)
     .sort((a, b) => b.confidence - a.confidence);
   return best?.confidence === runnerUp?.confidence ? undefined : best;
 };

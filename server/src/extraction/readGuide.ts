@@ -27,6 +27,8 @@ const FIELD_READERS = [
 
 /** A receipt or an invoice has a date and items too, but fewer of the fields above. */
 const MIN_FIELD_COUNT = 2;
+/** A less likely value is a guess, and its field stays empty. */
+const MIN_CONFIDENCE = 0.04;
 
 const readLabelledFields = async (form: Form): Promise<Readings> => {
   const readings: Readings = {};
@@ -41,7 +43,7 @@ const toGuideReading = (header: Readings, items: Readings[]): GuideReading => {
   const collectValues = (readings: Readings, pathPrefix = '') => {
     const values: Record<string, string | number> = {};
     for (const [name, reading] of Object.entries(readings)) {
-      if (reading) {
+      if (reading && reading.confidence >= MIN_CONFIDENCE) {
         values[name] = reading.value;
         confidence[pathPrefix + name] =
           Math.floor(reading.confidence * 100) / 100;

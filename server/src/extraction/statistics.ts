@@ -12,3 +12,13 @@ export const getQuantile = (values: ArrayLike<number>, fraction: number) =>
 
 export const getMedian = (values: ArrayLike<number>) =>
   getQuantile(values, 0.5);
+
+/** Linear interpolation at a fractional index, which is clamped to the array. */
+export const interpolateAt = (values: number[], position: number) => {
+  const clamped = Math.min(Math.max(position, 0), values.length - 1);
+  const index = Math.floor(clamped);
+  return (
+    values[index] +
+    (values[Math.ceil(clamped)] - values[index]) * (clamped - index)
+  );
+};

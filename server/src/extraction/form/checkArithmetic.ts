@@ -157,8 +157,10 @@ export const checkArithmetic = (
       if (isFullyRead) {
         return {value, confidence: likelihood};
       }
-      const reading = {value, confidence: getLikelihood(candidates, value)};
-      return totals.length > 0 ? markDoubtful(reading) : reading;
+      return totals.length > 0
+        ? markDoubtful({value, confidence: likelihood})
+        : (findCandidate(candidates, value) ??
+            markDoubtful({value, confidence: likelihood}));
     };
     const unitPrice = createReading(Math.round(total / quantity), unitPrices);
     const isRounded = total % quantity !== 0;

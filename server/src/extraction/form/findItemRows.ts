@@ -1,4 +1,5 @@
 import {
+  getArea,
   getCenterX,
   getCenterY,
   getHeight,
@@ -7,29 +8,17 @@ import {
   padRectangle,
   type Rectangle,
 } from '../image/rectangle';
-import type {Form, Label} from '../labels/recognizeForm';
-import {splitCaptions} from '../labels/splitCaptions';
+import type {Form} from '../labels/recognizeForm';
 import type {Role} from '../labels/vocabulary';
 import {findRuleBetween} from '../page/rules';
 import type {TextLine} from '../page/scanPage';
 import {findMaximum, getMedian} from '../statistics';
+import {findHeaders, type Header} from './findHeaders';
 import {extendAlongRow} from './locateValue';
 
 /** The area of each filled cell of one row of the table of items. */
 export type ItemRow = Partial<Record<Role, Rectangle>>;
 
-interface Header extends Rectangle {
-  role?: Role;
-}
-
-const COLUMN_ROLES: (Role | undefined)[] = [
-  'procedureCode',
-  'description',
-  'quantity',
-  'factor',
-  'unitPrice',
-  'itemTotal',
-];
 const END_ROLES: (Role | undefined)[] = [
   'tableEnd',
   'doctorName',
@@ -38,44 +27,33 @@ const END_ROLES: (Role | undefined)[] = [
   'procedureTotal',
   'guideTotal',
 ];
-const MIN_COLUMN_COUNT = 3;
 /** In text heights. */
 const MAX_ROW_GAP = 6;
-
-/** Returns the captions of the row with the most column labels, from left to right. */
-const findHeaders = (form: Form): Header[] => {
-  const columnLabels = form.labels.filter(({role}) =>
-    COLUMN_ROLES.includes(role),
-  );
-  const listRow = (label: Label) =>
-    columnLabels.filter(other =>
-      isOnSameRow(padRectangle(label, getHeight(label) / 2), other),
-    );
-  const row =
-    findMaximum(columnLabels.map(listRow), labels => labels.length) ?? [];
-  if (row.length < MIN_COLUMN_COUNT) {
-    return [];
-  }
-  const unrecognized = form.lines
-    .flatMap(splitCaptions)
-    .filter(
-      ({line, left}) =>
-        !form.labels.some(label => label.line === line && label.left === left),
-    );
-  return [...form.labels, ...unrecognized]
-    .filter(caption => row.some(label => isOnSameRow(label, caption)))
-    .sort((a, b) => a.left - b.left);
-};
 
 /** Returns the words of each row between the headers and the end of the table. */
 const findRowWords = (form: Form, headers: Header[]): Rectangle[][] => {
   const top = getMedian(headers.map(({bottom}) => bottom));
+  // A label directly under the headers is the second line of one of them.
   const endLabel = form.labels.find(
-    label => label.top > top && END_ROLES.includes(label.role),
+    label =>
+      label.top > top + getHeight(label) && END_ROLES.includes(label.role),
   );
+  const [first, last] = [headers[0], headers[headers.length - 1]];
+  const left =
+    findRuleBetween(form.verticalRules, first.left, 0, getCenterY(first)) ?? 0;
+  const right =
+    findRuleBetween(
+      form.verticalRules,
+      last.right,
+      form.image.width,
+      getCenterY(last),
+    ) ?? Infinity;
   const lines = form.lines.filter(
     line =>
-      getCenterY(line) > top && getCenterY(line) < (endLabel?.top ?? Infinity),
+      line.right > left &&
+      line.left < right &&
+      getCenterY(line) > top &&
+      getCenterY(line) < (endLabel?.top ?? Infinity),
   );
   // The first line of each row is its widest, which fixes the row's position best.
   const rows: TextLine[][] = [];
@@ -95,7 +73,10 @@ const findRowWords = (form: Form, headers: Header[]): Rectangle[][] => {
       line.top - (rows[index - 1]?.[0].bottom ?? top) >
       MAX_ROW_GAP * getHeight(line),
   );
-  return (gapIndex < 0 ? rows : rows.slice(0, gapIndex)).map(row => {
+  const itemRows = (gapIndex < 0 ? rows : rows.slice(0, gapIndex)).filter(row =>
+    row.some(({text}) => /\d\W?\d\d/.test(text)),
+  );
+  return itemRows.map(row => {
     const textHeight = getMedian(row.filter(({text}) => text).map(getHeight));
     return row
       .filter(line => getHeight(line) > 0.6 * textHeight)
@@ -114,7 +95,7 @@ const findColumnBoundary = (
     form.verticalRules,
     next.left,
     previous.right,
-    next.bottom,
+    getCenterY(next),
   );
   if (rule !== undefined) {
     return rule;
@@ -127,8 +108,12 @@ const findColumnBoundary = (
     start = Math.max(start, right);
   }
   const lastGap = {start, end};
-  const widest =
-    findMaximum([...gaps, lastGap], gap => gap.end - gap.start) ?? lastGap;
+  // A gap under either header is probably within its column, so its distance counts against it.
+  const scoreGap = (gap: typeof lastGap) =>
+    gap.end -
+    gap.start -
+    Math.max(0, gap.start - next.left, previous.right - gap.end) / 2;
+  const widest = findMaximum([...gaps, lastGap], scoreGap) ?? lastGap;
   return (widest.start + widest.end) / 2;
 };
 
@@ -158,9 +143,9 @@ export const findItemRows = (form: Form): ItemRow[] | undefined => {
       const cellWords = rowWords.filter(
         word => getColumnIndex(word) === columnIndex,
       );
-      const widest = findMaximum(cellWords, getWidth);
-      if (role && widest) {
-        row[role] = extendAlongRow(widest, cellWords);
+      const largest = findMaximum(cellWords, getArea);
+      if (role && largest) {
+        row[role] = extendAlongRow(largest, cellWords);
       }
     });
     return row;

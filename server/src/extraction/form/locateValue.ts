@@ -1,14 +1,15 @@
 import {
+  getArea,
   getCenterX,
   getCenterY,
   getHeight,
   getHorizontalOverlap,
   getUnion,
-  getWidth,
   isOnSameRow,
   type Rectangle,
 } from '../image/rectangle';
-import type {Form, Label} from '../labels/recognizeForm';
+import type {Label} from '../labels/label';
+import type {Form} from '../labels/recognizeForm';
 import {findRuleBetween} from '../page/rules';
 import type {TextLine} from '../page/scanPage';
 import {findMaximum} from '../statistics';
@@ -17,14 +18,9 @@ import {findMaximum} from '../statistics';
 const MAX_DISTANCE_BELOW = 3.5;
 const MAX_OUTDENT = 1.5;
 const MAX_GAP_WITHIN_VALUE = 4;
-/** A weaker match may be a value that happens to resemble a label. */
-const CERTAIN_LABEL_SIMILARITY = 0.65;
 
 const isLabelLine = ({labels}: Form, line: TextLine) =>
-  labels.some(
-    label =>
-      label.line === line && label.similarity >= CERTAIN_LABEL_SIMILARITY,
-  );
+  labels.some(label => label.line === line);
 
 /** Extends `start` with the `parts` that continue it on either side, such as a comb date's groups. */
 export const extendAlongRow = (
@@ -63,7 +59,12 @@ const findBox = (form: Form, label: Label): Rectangle => {
     ...neighbors.filter(other => other.left > label.left).map(({left}) => left),
   );
   const findSide = (limit: number) =>
-    findRuleBetween(form.verticalRules, getCenterX(label), limit, label.bottom);
+    findRuleBetween(
+      form.verticalRules,
+      getCenterX(label),
+      limit,
+      getCenterY(label),
+    );
   const box = {
     left: findSide(previousRight) ?? label.left - MAX_OUTDENT * height,
     top: label.bottom,
@@ -98,8 +99,7 @@ const findValueBelow = (form: Form, label: Label): Rectangle | undefined => {
     .map(getUnion);
   const largest = findMaximum(
     parts,
-    part =>
-      (getWidth(part) * getHeight(part)) / (getCenterY(part) - label.top) ** 2,
+    part => getArea(part) / (getCenterY(part) - label.top) ** 2,
   );
   return largest && extendAlongRow(largest, parts);
 };

@@ -40,16 +40,10 @@ const chooseCode = (
         line => line.bottom < tableTop && line.text.replace(/ /g, '') === value,
       ),
   );
-  if (requested && requested === candidates[0]) {
-    return {
-      value: requested.value,
-      confidence: Math.max(
-        requested.confidence,
-        Math.sqrt(requested.confidence),
-      ),
-    };
-  }
-  return requested ?? candidates.at(0);
+  // Two readings of one code are seldom wrong in the same way.
+  return requested
+    ? {...requested, confidence: 1 - (1 - requested.confidence) ** 2}
+    : candidates.at(0);
 };
 
 const readGuideTotals = async (form: Form, tableTop: number) => {

@@ -32,6 +32,9 @@ export const fromSharp = async (pipeline: Sharp): Promise<InkImage> => {
 export const resizeImage = (image: InkImage, width: number, height: number) =>
   fromSharp(toSharp(image).resize(width, height, {fit: 'fill'}));
 
+export const blurImage = (image: InkImage, sigma: number) =>
+  fromSharp(toSharp(image).blur(sigma));
+
 export const rotateImage = (image: InkImage, degrees: number) =>
   fromSharp(toSharp(image).rotate(degrees));
 
@@ -71,3 +74,24 @@ export const sampleBilinear = (
   const lower = data[below] + (data[below + 1] - data[below]) * (x - column);
   return upper + (lower - upper) * (y - row);
 };
+
+export const clearArea = (
+  {data, width}: InkImage,
+  {left, top, right, bottom}: Rectangle,
+) => {
+  for (let y = Math.max(0, Math.round(top)); y < bottom; y++) {
+    data.fill(0, y * width + Math.max(0, left), y * width + right);
+  }
+};
+
+/** Keeps the pixels of `image` at which `mask` exceeds `threshold`. */
+export const maskImage = (
+  image: InkImage,
+  mask: InkImage,
+  threshold: number,
+): InkImage => ({
+  ...image,
+  data: image.data.map((ink, index) =>
+    mask.data[index] > threshold ? ink : 0,
+  ),
+});

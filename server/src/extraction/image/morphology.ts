@@ -2,7 +2,10 @@ import type {InkImage} from './inkImage';
 
 export type Axis = 'x' | 'y';
 
-export const invertImage = (image: InkImage): InkImage => {
+/** Equals Math.min, without the branch that image noise makes unpredictable and slow. */
+const getMinimum = (a: number, b: number) => (a + b - Math.abs(a - b)) / 2;
+
+const invertImage = (image: InkImage): InkImage => {
   const data = new Uint8ClampedArray(image.data.length);
   for (let index = 0; index < data.length; index++) {
     data[index] = 255 - image.data[index];
@@ -25,8 +28,9 @@ export const erodeImage = (
   data.fill(255).set(image.data, radius * stride);
   for (let size = 1; size < windowSize; size *= 2) {
     const offset = Math.min(size, windowSize - size) * stride;
-    for (let index = 0; index < data.length - offset; index++) {
-      data[index] = Math.min(data[index], data[index + offset]);
+    const end = data.length - offset;
+    for (let index = 0; index < end; index++) {
+      data[index] = getMinimum(data[index], data[index + offset]);
     }
   }
   return {...image, data: data.subarray(0, image.data.length)};

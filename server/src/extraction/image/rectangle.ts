@@ -8,6 +8,8 @@ export interface Rectangle {
 
 export const getWidth = ({left, right}: Rectangle) => right - left;
 export const getHeight = ({top, bottom}: Rectangle) => bottom - top;
+export const getArea = (rectangle: Rectangle) =>
+  getWidth(rectangle) * getHeight(rectangle);
 export const getCenterX = ({left, right}: Rectangle) => (left + right) / 2;
 export const getCenterY = ({top, bottom}: Rectangle) => (top + bottom) / 2;
 

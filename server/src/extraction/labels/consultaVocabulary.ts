@@ -7,12 +7,12 @@ export const CONSULTA_VOCABULARY: Vocabulary = {
     [0, 'Guia de Consulta'],
     [0, 'Dados do Beneficiário|Dados do Contratado|Hipótese Diagnóstica'],
     [0, 'Dados do Atendimento / Procedimento Realizado|Dados do Atendimento'],
-    [1, 'Registro ANS', 'ansRegistry'],
     [
       2,
       'Nº Guia no Prestador|Número da Guia no Prestador|Nº da Guia',
       'number',
     ],
+    [1, 'Registro ANS', 'ansRegistry'],
     [
       3,
       'Número da Guia Atribuído pela Operadora|Nº Guia na Operadora',

@@ -1,28 +1,24 @@
-import {distance} from 'fastest-levenshtein';
 import {sumBy} from '../../../../domain/money';
 import type {Page} from '../page/scanPage';
 import {findMaximum} from '../statistics';
 import {CONSULTA_VOCABULARY} from './consultaVocabulary';
+import {inferLabels} from './inferLabels';
+import {
+  createLabel,
+  listWordings,
+  measureSimilarity,
+  type Label,
+  type Wording,
+} from './label';
 import {ENGLISH_VOCABULARY, PORTUGUESE_VOCABULARY} from './plainVocabularies';
 import {SADT_VOCABULARY} from './sadtVocabulary';
-import {splitCaptions, toLetters, type Caption} from './splitCaptions';
-import type {Role, Vocabulary} from './vocabulary';
-
-export interface Label extends Caption {
-  role?: Role;
-  /** From 0 to 1. */
-  similarity: number;
-}
+import {isSameCaption, splitCaptions, type Caption} from './splitCaptions';
+import type {Role} from './vocabulary';
 
 export interface Form extends Page {
   isBrazilian: boolean;
+  /** From top to bottom. */
   labels: Label[];
-}
-
-interface Wording {
-  boxNumber: string;
-  letters: string;
-  role?: Role;
 }
 
 const VOCABULARIES = [
@@ -31,67 +27,67 @@ const VOCABULARIES = [
   ENGLISH_VOCABULARY,
   PORTUGUESE_VOCABULARY,
 ];
-/** Numbered labels are tiny and often blurred, but their closed vocabulary tolerates many errors. */
-const MIN_NUMBERED_SIMILARITY = 0.48;
+/** Numbered labels are tiny and often blurred, but their closed vocabulary tolerates more errors. */
+const MIN_NUMBERED_SIMILARITY = 0.65;
 const MIN_PLAIN_SIMILARITY = 0.72;
-const MIN_ROLE_COUNT = 3;
+/** A match this weak is no label yet, but is evidence of the kind of form and of its label size. */
+const MIN_HINT_SIMILARITY = 0.45;
+const MIN_LABEL_COUNT = 3;
 
-const measureSimilarity = (caption: Caption, wording: Wording): number => {
-  const numberErrors = distance(caption.boxNumber, wording.boxNumber);
-  const measureAgainst = (letters: string) =>
-    1 -
-    (numberErrors + distance(caption.letters, letters)) /
-      (wording.boxNumber.length +
-        Math.max(letters.length, caption.letters.length));
-  // With the right box number, the first words of a label are enough.
-  const canBeShortened =
-    wording.boxNumber && numberErrors === 0 && caption.letters.length >= 4;
-  return Math.max(
-    measureAgainst(wording.letters),
-    canBeShortened
-      ? 0.95 * measureAgainst(wording.letters.slice(0, caption.letters.length))
-      : 0,
-  );
-};
-
-const matchLabels = (
-  captions: Caption[],
-  {definitions}: Vocabulary,
-): Label[] => {
-  const wordings = definitions.flatMap(([boxNumber, texts, role]) =>
-    texts.split('|').map(text => ({
-      boxNumber: String(boxNumber || ''),
-      letters: toLetters(text),
-      role,
-    })),
-  );
-  return captions.flatMap(caption => {
+const matchLabels = (captions: Caption[], wordings: Wording[]): Label[] =>
+  captions.flatMap(caption => {
     const wording = findMaximum(wordings, candidate =>
       measureSimilarity(caption, candidate),
     );
-    const similarity = wording ? measureSimilarity(caption, wording) : 0;
-    const minSimilarity = wording?.boxNumber
-      ? MIN_NUMBERED_SIMILARITY
-      : MIN_PLAIN_SIMILARITY;
-    return similarity >= minSimilarity
-      ? {...caption, role: wording?.role, similarity}
-      : [];
+    return wording ? createLabel(caption, wording) : [];
   });
-};
+
+const isLegible = ({similarity, wording}: Label) =>
+  similarity >=
+  (wording.boxNumber ? MIN_NUMBERED_SIMILARITY : MIN_PLAIN_SIMILARITY);
 
 /** Finds the labels of the kind of form that fits `page` best. Returns undefined when none fits. */
 export const recognizeForm = (page: Page): Form | undefined => {
   const captions = page.lines.flatMap(splitCaptions);
-  const form = findMaximum(
+  const best = findMaximum(
     VOCABULARIES.map(vocabulary => ({
-      ...page,
-      isBrazilian: vocabulary.isBrazilian,
-      labels: matchLabels(captions, vocabulary),
+      vocabulary,
+      matches: matchLabels(captions, listWordings(vocabulary)).filter(
+        ({similarity}) => similarity >= MIN_HINT_SIMILARITY,
+      ),
     })),
-    ({labels}) => sumBy(labels, ({similarity}) => similarity ** 2),
+    ({matches}) => sumBy(matches, ({similarity}) => similarity ** 3),
   );
-  const roles = new Set(form?.labels.flatMap(({role}) => role ?? []));
-  return roles.size >= MIN_ROLE_COUNT ? form : undefined;
+  if (!best || best.matches.length < MIN_LABEL_COUNT) {
+    return undefined;
+  }
+  const {vocabulary, matches} = best;
+  const legible = matches.filter(isLegible);
+  // The order of the boxes also tells apart labels that differ only in a misread number.
+  const inferred = inferLabels(
+    page.lines,
+    captions,
+    listWordings(vocabulary),
+    matches,
+  ).filter(
+    label =>
+      !legible.some(
+        other =>
+          isSameCaption(label, other) &&
+          other.similarity > label.similarity + 0.02,
+      ),
+  );
+  const labels = [
+    ...inferred,
+    ...legible.filter(
+      label => !inferred.some(other => isSameCaption(label, other)),
+    ),
+  ];
+  return {
+    ...page,
+    isBrazilian: vocabulary.isBrazilian,
+    labels: labels.sort((a, b) => a.top - b.top),
+  };
 };
 
 /** Returns the labels with `role`, from the most to the least specific match. */

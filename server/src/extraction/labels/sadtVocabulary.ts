@@ -16,12 +16,12 @@ export const SADT_VOCABULARY: Vocabulary = {
     [0, 'Dados do Contratado Executante'],
     [0, 'Dados da Execução / Procedimentos e Exames Realizados'],
     [0, 'Identificação do(s) Profissional(is) Executante(s)', 'tableEnd'],
-    [1, 'Registro ANS', 'ansRegistry'],
     [
       2,
       'Nº Guia no Prestador|Número da Guia no Prestador|Nº da Guia',
       'number',
     ],
+    [1, 'Registro ANS', 'ansRegistry'],
     [3, 'Número da Guia Principal|Nº Guia Principal'],
     [4, 'Data da Autorização'],
     [5, 'Senha'],

@@ -28,5 +28,6 @@ export type LabelDefinition = [boxNumber: number, texts: string, role?: Role];
 export interface Vocabulary {
   /** Dates are day first, amounts have two decimals and procedures have TUSS codes. */
   isBrazilian: boolean;
+  /** In the order in which they are usually printed. */
   definitions: LabelDefinition[];
 }

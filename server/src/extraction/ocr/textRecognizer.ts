@@ -16,6 +16,8 @@ const MAX_FRAME_COUNT = 200;
 const MIN_FRAME_COUNT = 2;
 const FRAME_WIDTH = 8;
 const MIN_PROBABILITY = 0.002;
+/** On blurred text the model favors the blank, and drops characters. */
+const BLANK_WEIGHT = 0.25;
 
 const normalizeFrame = (frame: Frame): Frame => {
   const total = sumBy(frame, ({probability}) => probability);
@@ -43,9 +45,10 @@ export const loadTextRecognizer = async (): Promise<TextRecognizer> => {
     const frames = Array.from({length: frameCount}, (): Frame => []);
     for (let index = 0; index < output.length; index++) {
       if (output[index] >= MIN_PROBABILITY) {
+        const character = characters[index % characters.length];
         frames[Math.floor(index / characters.length)].push({
-          character: characters[index % characters.length],
-          probability: output[index],
+          character,
+          probability: output[index] * (character ? 1 : BLANK_WEIGHT),
         });
       }
     }

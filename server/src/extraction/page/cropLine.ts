@@ -58,7 +58,8 @@ export const cropLine = (
     line,
     padRectangle(
       {left: 0, top: 0, right: line.width, bottom: line.height},
-      padding * textHeight,
+      // A lone digit needs more paper around it to be recognized.
+      Math.max(padding * textHeight, (2.6 * textHeight - line.width) / 2),
       padding * textHeight - INK_MARGIN,
     ),
   );

@@ -1,5 +1,5 @@
 import {findComponents, type Component} from '../image/components';
-import {cropImage, fromSharp, toSharp, type InkImage} from '../image/inkImage';
+import {blurImage, cropImage, type InkImage} from '../image/inkImage';
 import {dilateImage, erodeImage, keepLongStrokes} from '../image/morphology';
 import {getHeight, getWidth, type Rectangle} from '../image/rectangle';
 import {findMaximum, getQuantile} from '../statistics';
@@ -55,7 +55,7 @@ const separateLines = (mask: InkImage, component: Component) => {
 
 /** Returns the tight bounds of each word in `text`, a page without its rules. */
 export const findWords = async (text: InkImage): Promise<Rectangle[]> => {
-  const smooth = await fromSharp(toSharp(text).blur(1.4));
+  const smooth = await blurImage(text, 1.4);
   const threshold = chooseThreshold(smooth);
   const smeared = erodeImage(
     dilateImage(smooth, 'x', LETTER_GAP_RADIUS),

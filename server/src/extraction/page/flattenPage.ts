@@ -1,5 +1,5 @@
 import {createImage, sampleBilinear, type InkImage} from '../image/inkImage';
-import {findMaximum, getQuantile} from '../statistics';
+import {findMaximum, getQuantile, interpolateAt} from '../statistics';
 
 const STRIP_WIDTH = 64;
 const BAND_HEIGHT = 128;
@@ -54,15 +54,6 @@ const measureDisplacements = (strips: number[][], centerY: number) => {
   }
   const middle = displacements[Math.floor(displacements.length / 2)];
   return displacements.map(displacement => displacement - middle);
-};
-
-const interpolateAt = (values: number[], position: number) => {
-  const clamped = Math.min(Math.max(position, 0), values.length - 1);
-  const index = Math.floor(clamped);
-  return (
-    values[index] +
-    (values[Math.ceil(clamped)] - values[index]) * (clamped - index)
-  );
 };
 
 /** Straightens the rows of curled or folded paper by following its horizontal rules. */

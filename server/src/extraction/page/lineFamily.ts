@@ -1,4 +1,7 @@
-import {findMaximum} from '../statistics';
+import {MAX_PHOTO_SIDE} from '../../../../domain/api/attachments';
+import {groupByKey} from '../../../../domain/collections';
+import {sumBy} from '../../../../domain/money';
+import {interpolateAt} from '../statistics';
 
 /** A position relative to the center of the photo, along and across a family of lines. */
 export interface InkPoint {
@@ -16,32 +19,23 @@ export interface LineFamily {
   convergence: number;
 }
 
-const BIN_COUNT = 4096;
-const CONVERGENCE_PER_SLOPE = 1 / 400;
-/** A coarse-to-fine grid search. The first stage spans 20 degrees each way. */
-const SEARCH_STAGES = [
-  {
-    step: 0.012,
-    slopeSteps: 30,
-    convergenceSteps: 8,
-    binSize: 4,
-    pointCount: 5000,
-  },
-  {
-    step: 0.003,
-    slopeSteps: 5,
-    convergenceSteps: 5,
-    binSize: 2,
-    pointCount: 20_000,
-  },
-  {
-    step: 0.0007,
-    slopeSteps: 5,
-    convergenceSteps: 5,
-    binSize: 1,
-    pointCount: 40_000,
-  },
-];
+interface Tile {
+  along: number;
+  across: number;
+  /** How well the tile's ink lines up at each of SLOPES. */
+  alignments: number[];
+}
+
+const listSteps = (count: number, step: number) =>
+  Array.from({length: 2 * count + 1}, (_, index) => (index - count) * step);
+
+const TILE_SIZE = 200;
+const MAX_POINTS_PER_TILE = 2500;
+const SLOPE_STEP = 0.005;
+/** About 22 degrees each way. */
+const SLOPES = listSteps(80, SLOPE_STEP);
+const MAX_CONVERGENCE = 0.0003;
+const GOLDEN_RATIO = 1.618034;
 
 export const getLineOffset = (
   {slope, convergence}: LineFamily,
@@ -49,48 +43,70 @@ export const getLineOffset = (
   across: number,
 ) => (across - slope * along) / (1 + convergence * along);
 
-/** High when the ink falls on few lines of `family`. */
-const measureAlignment = (
-  points: InkPoint[],
-  family: LineFamily,
-  binSize: number,
-): number => {
-  const profile = new Float32Array(BIN_COUNT / binSize);
+/** High when the ink of one tile falls on few lines of `slope`. */
+const measureAlignment = (points: InkPoint[], slope: number): number => {
+  const profile = new Float32Array(2 * TILE_SIZE);
   for (const {along, across, weight} of points) {
-    const position =
-      (getLineOffset(family, along, across) + BIN_COUNT / 2) / binSize;
-    const bin = Math.floor(position);
-    profile[bin] += weight * (bin + 1 - position);
-    profile[bin + 1] += weight * (position - bin);
+    profile[Math.floor(across - slope * along + TILE_SIZE)] += weight;
   }
-  let alignment = 0;
+  let energy = 0;
   for (let bin = 2; bin < profile.length; bin++) {
-    alignment += (profile[bin] - profile[bin - 2]) ** 2;
+    energy += (profile[bin] - profile[bin - 2]) ** 2;
   }
-  return alignment;
+  return Math.sqrt(energy);
 };
 
-const listSteps = (count: number) =>
-  Array.from({length: 2 * count + 1}, (_, index) => index - count);
+const getTileCenter = (coordinate: number) =>
+  (Math.floor(coordinate / TILE_SIZE) + 0.5) * TILE_SIZE;
 
-/** Finds the family of lines that the rules and the text of a form follow. */
+const measureTile = (points: InkPoint[]): Tile => {
+  const [along, across] = [points[0].along, points[0].across].map(
+    getTileCenter,
+  );
+  const stride = Math.ceil(points.length / MAX_POINTS_PER_TILE);
+  const localPoints = points
+    .filter((_, index) => index % stride === 0)
+    .map(point => ({
+      along: point.along - along,
+      // Sub-pixel dithering, without which the pixel grid itself lines up at slope 0.
+      across:
+        point.across - across + (Math.abs(point.along * GOLDEN_RATIO) % 1),
+      weight: point.weight * stride,
+    }));
+  return {
+    along,
+    across,
+    alignments: SLOPES.map(slope => measureAlignment(localPoints, slope)),
+  };
+};
+
+const scoreFamily = (tiles: Tile[], family: LineFamily): number => {
+  const alignment = sumBy(tiles, ({along, across, alignments}) => {
+    const slope =
+      family.slope + family.convergence * getLineOffset(family, along, across);
+    return interpolateAt(alignments, (slope - SLOPES[0]) / SLOPE_STEP);
+  });
+  // Where the page has few lines, parallel ones are likelier.
+  return alignment * (1 - 0.05 * (family.convergence / MAX_CONVERGENCE) ** 2);
+};
+
+/** Finds the family of lines that agrees best with the direction of the ink in each tile of the photo. */
 export const fitLineFamily = (points: InkPoint[]): LineFamily => {
-  let best: LineFamily = {slope: 0, convergence: 0};
-  for (const stage of SEARCH_STAGES) {
-    const {slope, convergence} = best;
-    const stride = Math.ceil(points.length / stage.pointCount);
-    const sample = points.filter((_, index) => index % stride === 0);
-    const candidates = listSteps(stage.slopeSteps).flatMap(slopeStep =>
-      listSteps(stage.convergenceSteps).map(convergenceStep => ({
-        slope: slope + slopeStep * stage.step,
-        convergence:
-          convergence + convergenceStep * stage.step * CONVERGENCE_PER_SLOPE,
-      })),
-    );
-    best =
-      findMaximum(candidates, family =>
-        measureAlignment(sample, family, stage.binSize),
-      ) ?? best;
+  const pointsByTile = groupByKey(
+    points,
+    ({along, across}) =>
+      getTileCenter(along) * MAX_PHOTO_SIDE + getTileCenter(across),
+  );
+  const tiles = [...pointsByTile.values()].map(measureTile);
+  let best = {family: {slope: 0, convergence: 0}, score: 0};
+  for (const slope of listSteps(280, SLOPE_STEP / 4)) {
+    for (const convergence of listSteps(40, MAX_CONVERGENCE / 40)) {
+      const family = {slope, convergence};
+      const score = scoreFamily(tiles, family);
+      if (score > best.score) {
+        best = {family, score};
+      }
+    }
   }
-  return best;
+  return best.family;
 };

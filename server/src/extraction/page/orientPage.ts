@@ -5,6 +5,8 @@ import {decodeFrames} from '../ocr/decodeFrames';
 import type {OcrEngine} from '../ocr/ocrEngine';
 
 const SAMPLE_COUNT = 5;
+/** Only upright samples have this many legible characters. */
+const DECISIVE_CHARACTER_COUNT = 45;
 const SAMPLE_WIDTH = 200;
 const BAND_HEIGHT = 4;
 /** A line of text has edges in the middle bands of a sample, and none in the outer bands. */
@@ -74,6 +76,9 @@ export const orientPage = async (
           engine,
           await rotateImage(sample, halfTurn),
         );
+      }
+      if (characterCount >= DECISIVE_CHARACTER_COUNT) {
+        return rotateImage(page, quarterTurn + halfTurn);
       }
       if (characterCount > best.characterCount) {
         best = {degrees: quarterTurn + halfTurn, characterCount};

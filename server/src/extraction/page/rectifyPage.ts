@@ -1,9 +1,9 @@
 import {
+  blurImage,
   createImage,
-  fromSharp,
+  maskImage,
   resizeImage,
   sampleBilinear,
-  toSharp,
   type InkImage,
 } from '../image/inkImage';
 import {keepLongStrokes, type Axis} from '../image/morphology';
@@ -20,11 +20,15 @@ import {
   type InkPoint,
   type LineFamily,
 } from './lineFamily';
+import type {PhotoInk} from './loadInk';
 
 /** Page pixels per photo pixel. Every length after rectification is in page pixels. */
 const PAGE_SCALE = 2;
-const STROKE_THRESHOLD = 50;
-const PRINT_THRESHOLD = 85;
+/** A stroke counts once for each radius that it exceeds, so that rules outweigh letters. */
+const STROKE_RADII = [3, 8];
+const STROKE_THRESHOLD = 45;
+const PRINT_THRESHOLD = 70;
+const MIN_PRINT_CONTRAST = 35;
 const MIN_PRINT_PIXEL_COUNT = 500;
 const OUTLIER_FRACTION = 0.001;
 const MARGIN = 30;
@@ -53,7 +57,13 @@ const collectPoints = (
 
 const fitStrokes = (photo: InkImage, axis: Axis): LineFamily =>
   fitLineFamily(
-    collectPoints(keepLongStrokes(photo, axis, 3), axis, STROKE_THRESHOLD),
+    STROKE_RADII.flatMap(radius =>
+      collectPoints(
+        keepLongStrokes(photo, axis, radius),
+        axis,
+        STROKE_THRESHOLD,
+      ),
+    ),
   );
 
 const findPrintedArea = (
@@ -104,24 +114,26 @@ const warpArea = (
 };
 
 /** Removes skew and perspective, and crops to the print. Returns undefined for a blank photo. */
-export const rectifyPage = async (
-  photo: InkImage,
-): Promise<InkImage | undefined> => {
-  const denoised = await fromSharp(toSharp(photo).blur(0.7));
-  const printPoints = collectPoints(denoised, 'x', PRINT_THRESHOLD);
+export const rectifyPage = async ({
+  ink,
+  contrast,
+}: PhotoInk): Promise<InkImage | undefined> => {
+  const denoised = await blurImage(contrast, 0.7);
+  const printPoints = collectPoints(
+    maskImage(await blurImage(ink, 0.7), denoised, MIN_PRINT_CONTRAST),
+    'x',
+    PRINT_THRESHOLD,
+  );
   if (printPoints.length < MIN_PRINT_PIXEL_COUNT) {
     return undefined;
   }
+
   const perspective = {
     rows: fitStrokes(denoised, 'x'),
     columns: fitStrokes(denoised, 'y'),
   };
   return warpArea(
-    await resizeImage(
-      photo,
-      photo.width * PAGE_SCALE,
-      photo.height * PAGE_SCALE,
-    ),
+    await resizeImage(ink, ink.width * PAGE_SCALE, ink.height * PAGE_SCALE),
     perspective,
     padRectangle(findPrintedArea(printPoints, perspective), MARGIN),
   );

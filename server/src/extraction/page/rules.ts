@@ -1,14 +1,34 @@
-import {createImage, type InkImage} from '../image/inkImage';
+import {findComponents, type Component} from '../image/components';
+import {clearArea, createImage, type InkImage} from '../image/inkImage';
 import {dilateImage, keepLongStrokes} from '../image/morphology';
+import {getArea, getHeight, getWidth, padRectangle} from '../image/rectangle';
 
 /** A horizontal rule is longer than any word, and a vertical one is taller than any character. */
 const HORIZONTAL_RADIUS = 60;
 const VERTICAL_RADIUS = 23;
 const RULE_THRESHOLD = 45;
 
+const LARGE_CHARACTER_THRESHOLD = 90;
+
+/** A character of a headline or of the guide number can be as tall as a rule, but is much denser than a box. */
+const isLargeCharacter = (component: Component) =>
+  getHeight(component) > 1.7 * VERTICAL_RADIUS &&
+  getHeight(component) < 5 * VERTICAL_RADIUS &&
+  getWidth(component) > getHeight(component) / 4 &&
+  component.pixelIndexes.length > 0.3 * getArea(component);
+
 // The dilation across each rule tolerates a slight remaining slope.
-export const findVerticalRules = (page: InkImage): InkImage =>
-  keepLongStrokes(dilateImage(page, 'x', 1), 'y', VERTICAL_RADIUS);
+export const findVerticalRules = (page: InkImage): InkImage => {
+  const rules = keepLongStrokes(
+    dilateImage(page, 'x', 1),
+    'y',
+    VERTICAL_RADIUS,
+  );
+  findComponents(page, LARGE_CHARACTER_THRESHOLD)
+    .filter(isLargeCharacter)
+    .forEach(character => clearArea(rules, padRectangle(character, 3)));
+  return rules;
+};
 
 export const findHorizontalRules = (page: InkImage): InkImage =>
   keepLongStrokes(dilateImage(page, 'y', 1), 'x', HORIZONTAL_RADIUS);

@@ -1,14 +1,15 @@
+import {eraseCombs} from '../combs/eraseCombs';
+import {findCombs} from '../combs/findCombs';
 import type {InkImage} from '../image/inkImage';
 import {getHeight, getWidth, type Rectangle} from '../image/rectangle';
 import {toLatinCharacter} from '../ocr/alphabets';
 import {decodeFrames, joinGlyphs} from '../ocr/decodeFrames';
 import type {OcrEngine} from '../ocr/ocrEngine';
 import {cropLine} from './cropLine';
-import {eraseCombs} from './eraseCombs';
-import {findCombs} from './findCombs';
 import {findWords} from './findWords';
 import {flattenPage} from './flattenPage';
 import {joinWords, type WordRun} from './joinWords';
+import {limitTextSize} from './limitTextSize';
 import {loadInk} from './loadInk';
 import {orientPage} from './orientPage';
 import {rectifyPage} from './rectifyPage';
@@ -65,7 +66,9 @@ export const scanPage = async (
   if (!rectified) {
     return undefined;
   }
-  const ruled = flattenPage(await orientPage(engine, rectified));
+  const ruled = flattenPage(
+    await orientPage(engine, await limitTextSize(rectified)),
+  );
   const combs = await findCombs(ruled);
   const verticalRules = findVerticalRules(ruled);
   const image = eraseRules(

@@ -60,7 +60,9 @@ const copyCase = (name: string, readings: string[]) => {
   }
   const isLowercaseParticle =
     name.length <= 3 && /^\p{Ll}/u.test(findConsensus(readings));
-  return isLowercaseParticle ? name : name[0].toUpperCase() + name.slice(1);
+  return isLowercaseParticle
+    ? name
+    : name.charAt(0).toUpperCase() + name.slice(1);
 };
 
 /** Like chooseWordSpelling, but a common name settles the diacritics and the engines' disagreements. */
@@ -77,7 +79,7 @@ export const chooseNameSpelling = (readings: WordReadings): Spelling => {
       keys.filter(other => other === normalizeText(spelling.text)).length >
         keys.length / 2);
   if (!isNear || isRareName) {
-    return spelling;
+    return {...spelling, text: copyCase(spelling.text, allReadings)};
   }
   const accentedName = COMMON_NAMES.get(key) ?? key;
   const hasDiacritics = allReadings.some(text => countDiacritics(text) > 0);

@@ -19,7 +19,9 @@ import type {ValueReader} from './readValues';
 
 const TESSERACT_LINE_HEIGHTS = [48, 36, 64];
 const MAX_TEXT_LENGTH = 120;
-/** Text on which the engines differ by more than this share of its characters is illegible. */
+/** Text whose PP-OCR readings differ by more than this share of their characters is illegible. */
+const MAX_VARIANT_DIFFERENCE_RATE = 0.2;
+/** A Tesseract reading that differs more than this from the PP-OCR readings is ignored. */
 const MAX_DIFFERENCE_RATE = 0.6;
 
 const readWithTesseract = async ({engine, image}: Page, area: Rectangle) => {
@@ -59,11 +61,17 @@ const createTextReader =
     const legible = tesseract.filter(
       text => getDifferenceRate(text) <= MAX_DIFFERENCE_RATE,
     );
-    const words = findMaximum(
+    const closest = findMaximum(
       legible.length > 0 ? legible : paddle,
       text => -getDifferenceRate(text),
-    )?.match(/\S+/g);
-    if (!words) {
+    );
+    const words = closest?.match(/\S+/g);
+    if (
+      !words ||
+      paddle.every(
+        text => getDifferenceRate(text) > MAX_VARIANT_DIFFERENCE_RATE,
+      )
+    ) {
       return [];
     }
     const paddleWords = paddle.map(text => alignWords(text, words));
