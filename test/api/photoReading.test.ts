@@ -34,6 +34,27 @@ test('an SP/SADT guide yields what was performed, not what was requested', async
   });
 });
 
+test.each([
+  ['a turned and shadowed comb form', 'turnedCombForm.jpg'],
+  ['a plain English form', 'englishForm.jpg'],
+])('%s is read', async (_name, fileName) => {
+  const {fields} = await extractFile(`../fixtures/photos/${fileName}`);
+  expect(fields).toMatchObject({
+    number: '5508127',
+    agreementId: clinic.agreement.id,
+    doctorId: clinic.doctor.id,
+    patientName: 'João Pereira Mourão',
+    patientCard: '004118273650912',
+    serviceDate: '2026-03-17',
+    items: [{procedureCode: '10101012', quantity: 1, unitPrice: '181.50'}],
+  });
+});
+
+test('a shop receipt is not taken for a guide', async () => {
+  const {status} = await extractFile('../fixtures/photos/receipt.jpg');
+  expect(status).toBe('failed');
+});
+
 test('a blank photo fails', async () => {
   const {status} = await extractPhoto(
     await createBlankImage().jpeg().toBuffer(),

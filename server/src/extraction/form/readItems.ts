@@ -115,12 +115,11 @@ export const readSingleItem = async (form: Form): Promise<ItemReading[]> => {
     readProcedureCode,
   );
   const [description] = await readField(form, 'description', readDescription);
-  const quantities = await readField(form, 'quantity', readQuantity);
+  const hasQuantity = form.labels.some(({role}) => role === 'quantity');
   const cells = {
-    quantities:
-      quantities.length > 0
-        ? quantities
-        : [{value: 1, confidence: CONFIRMED_CONFIDENCE}],
+    quantities: hasQuantity
+      ? await readField(form, 'quantity', readQuantity)
+      : [{value: 1, confidence: CONFIRMED_CONFIDENCE}],
     factors: [],
     unitPrices: await readField(form, 'unitPrice', readAmount),
     totals: await readField(form, 'itemTotal', readAmount),

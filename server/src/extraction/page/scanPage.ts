@@ -33,6 +33,7 @@ export interface Page {
 }
 
 const MIN_LABEL_ASPECT_RATIO = 1.4;
+const LARGE_PRINT_HEIGHT = 16;
 /** A full SP/SADT form has about 300 runs. Many more mean a texture or a page of prose. */
 const MAX_RUN_COUNT = 1500;
 
@@ -45,8 +46,10 @@ const readRun = async (
     return {...run, text: '', positions: []};
   }
   const line = cropLine(image, run, 0.33);
+  // Time is proportional to width, and larger print stays legible when narrowed.
+  const stretch = getHeight(run) >= LARGE_PRINT_HEIGHT ? 0.75 : 1;
   const glyphs = decodeFrames(
-    await engine.recognizeText(line, 1),
+    await engine.recognizeText(line, stretch),
     toLatinCharacter,
   );
   const left = run.left - (line.width - getWidth(run)) / 2;

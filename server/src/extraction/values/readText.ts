@@ -33,6 +33,9 @@ const readWithTesseract = async ({engine, image}: Page, area: Rectangle) => {
         await fromSharp(toSharp(line).resize({height})),
       ),
     );
+    if (texts[0] === texts[1]) {
+      break;
+    }
   }
   return texts;
 };

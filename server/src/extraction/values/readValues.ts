@@ -1,6 +1,6 @@
 import type {IsoDate} from '../../../../domain/dates';
 import type {Cents} from '../../../../domain/money';
-import type {Rectangle} from '../image/rectangle';
+import {getHeight, getWidth, type Rectangle} from '../image/rectangle';
 import type {Form} from '../labels/recognizeForm';
 import {
   toDigit,
@@ -10,7 +10,7 @@ import {
 } from '../ocr/alphabets';
 import {decodeFrames, joinGlyphs} from '../ocr/decodeFrames';
 import type {Frame} from '../ocr/textRecognizer';
-import type {Reading} from '../reading';
+import {DOUBTFUL_CONFIDENCE, isReliable, type Reading} from '../reading';
 import {parseEnglishDate, parseTissDate} from './parseDates';
 import {
   createFixedLengthParser,
@@ -75,12 +75,19 @@ export const readDate: ValueReader<IsoDate> = async (form, area) => {
     : listCandidates(variants, toLatinCharacter, parseEnglishDate);
 };
 
-export const readQuantity: ValueReader<number> = async (form, area) =>
-  listCandidates(
+export const readQuantity: ValueReader<number> = async (form, area) => {
+  const candidates = listCandidates(
     await recognizeVariants(form, area),
     toMoneyCharacter,
     parseQuantity,
   );
+  // The model reads a lone blurred digit poorly, but only a 1 is this narrow.
+  const isBlurredOne =
+    !isReliable(candidates[0]) && getWidth(area) <= getHeight(area) / 2;
+  return isBlurredOne
+    ? [{value: 1, confidence: DOUBTFUL_CONFIDENCE}]
+    : candidates;
+};
 
 export const readAmount: ValueReader<Cents> = async (form, area) =>
   listCandidates(await recognizeVariants(form, area), toMoneyCharacter, text =>
