@@ -51,6 +51,9 @@ export const splitProportionally = (
   if (amount === totalWeight) {
     return [...weights];
   }
+  if (weights.includes(totalWeight)) {
+    return weights.map(weight => (weight === 0 ? 0 : amount));
+  }
   // amount × weight can exceed Number.MAX_SAFE_INTEGER.
   const products = weights.map(weight => BigInt(amount) * BigInt(weight));
   const shares = products.map(product => Number(product / BigInt(totalWeight)));

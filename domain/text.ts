@@ -9,7 +9,10 @@ export const normalizeText = (text: string): string =>
 
 /** Drops case, punctuation, leading zeros and a spreadsheet's trailing ".0" from a guide number or procedure code. */
 export const normalizeIdentifier = (identifier: string): string =>
-  normalizeText(identifier)
-    .replace(/\.0$/, '')
-    .replace(/[^a-z0-9]/g, '')
-    .replace(/^0+(?=.)/, '');
+  // Most identifiers are plain digits, which are already normal.
+  /^[1-9]\d*$/.test(identifier)
+    ? identifier
+    : normalizeText(identifier)
+        .replace(/\.0$/, '')
+        .replace(/[^a-z0-9]/g, '')
+        .replace(/^0+(?=.)/, '');

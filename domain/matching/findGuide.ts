@@ -5,6 +5,24 @@ export interface NumberedGuide {
   payerNumber: string | null;
 }
 
+const isEquivalent = (identifier: string | null, printedNumber: string) => {
+  const key = normalizeIdentifier(printedNumber);
+  return (
+    key !== '' && identifier !== null && normalizeIdentifier(identifier) === key
+  );
+};
+
+const MATCH_STEPS: ((
+  guide: NumberedGuide,
+  printedNumber: string,
+) => boolean)[] = [
+  (guide, printedNumber) => guide.number === printedNumber,
+  (guide, printedNumber) => guide.payerNumber === printedNumber,
+  (guide, printedNumber) =>
+    isEquivalent(guide.number, printedNumber) ||
+    isEquivalent(guide.payerNumber, printedNumber),
+];
+
 /**
  * Finds the guide that `printedNumber` names among one agreement's `candidates`: by number, then by
  * payer number, then by either one normalized. A step counts only when exactly one guide fits.
@@ -13,22 +31,8 @@ export const findGuide = <Guide extends NumberedGuide>(
   printedNumber: string,
   candidates: Guide[],
 ): Guide | null => {
-  const isEquivalent = (identifier: string | null) => {
-    const key = normalizeIdentifier(printedNumber);
-    return (
-      key !== '' &&
-      identifier !== null &&
-      normalizeIdentifier(identifier) === key
-    );
-  };
-  const predicates = [
-    (guide: Guide) => guide.number === printedNumber,
-    (guide: Guide) => guide.payerNumber === printedNumber,
-    (guide: Guide) =>
-      isEquivalent(guide.number) || isEquivalent(guide.payerNumber),
-  ];
-  for (const predicate of predicates) {
-    const matches = candidates.filter(predicate);
+  for (const isMatch of MATCH_STEPS) {
+    const matches = candidates.filter(guide => isMatch(guide, printedNumber));
     if (matches.length === 1) {
       return matches[0];
     }

@@ -38,7 +38,7 @@ const capEntries = <Entry extends {amount: Cents}>(
   for (const entry of entries) {
     const amount = Math.min(entry.amount, remaining);
     if (amount > 0) {
-      cappedEntries.push({...entry, amount});
+      cappedEntries.push(amount === entry.amount ? entry : {...entry, amount});
       remaining -= amount;
     }
   }

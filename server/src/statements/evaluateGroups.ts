@@ -38,10 +38,10 @@ const evaluateGroup = <Line extends ParsedLine>(
       ? {ledger, plan: planPosting(ledger, lines, batch.paidOn)}
       : null;
 
-  const getOutcome = (line: Line, index: number): LineOutcome => {
+  const outcomes = lines.map((line, index): [Line, LineOutcome] => {
     const effectiveLine = effectiveLines.get(line.rowNumber);
     const plan = index === 0 ? posting?.plan : undefined;
-    return {
+    const outcome: LineOutcome = {
       groupNumber: lines[0].rowNumber,
       matchGuideId: ledger?.guideId ?? null,
       companyId: ledger?.companyId ?? null,
@@ -60,12 +60,9 @@ const evaluateGroup = <Line extends ParsedLine>(
         ? plan.rejections.length + Number(plan.remainder !== null)
         : 0,
     };
-  };
-  return {
-    hold,
-    posting,
-    outcomes: lines.map((line, index) => [line, getOutcome(line, index)]),
-  };
+    return [line, outcome];
+  });
+  return {hold, posting, outcomes};
 };
 
 /** Returns a function that gives the id of the guide which one of `lines` names or is linked to. */

@@ -1,5 +1,5 @@
 import type {DecimalMark} from '../../../../domain/api/statements';
-import type {Cents} from '../../../../domain/money';
+import {sumBy, type Cents} from '../../../../domain/money';
 
 const MAX_AMOUNT_LENGTH = 50;
 
@@ -21,6 +21,22 @@ const removeCurrency = (text: string) =>
         .trim()
     : text;
 
+/** Separates the number in `text` from its sign and currency. An empty or dashed cell is 0. */
+const splitSign = (text: string): {digits: string; isNegative: boolean} => {
+  if (/^[\d.,]+$/.test(text)) {
+    return {digits: text, isNegative: false};
+  }
+  const signed = removeCurrency(text.replace(/[−–—]/g, '-'));
+  if (text === '' || /^-+$/.test(signed)) {
+    return {digits: '0', isNegative: false};
+  }
+  const negative = /^(?:-(.*)|(.*)-|\((.*)\))$/.exec(signed);
+  const unsigned = negative
+    ? negative.slice(1).join('')
+    : signed.replace(/^\+/, '');
+  return {digits: unsigned.trim(), isNegative: negative !== null};
+};
+
 /** Returns null when the trimmed cell `text` is not an amount written with `decimalMark`. */
 export const parseAmount = (
   text: string,
@@ -29,15 +45,8 @@ export const parseAmount = (
   if (text.length > MAX_AMOUNT_LENGTH) {
     return null;
   }
-  const signed = removeCurrency(text.replace(/[−–—]/g, '-'));
-  if (text === '' || /^-+$/.test(signed)) {
-    return 0;
-  }
-  const negative = /^(?:-(.*)|(.*)-|\((.*)\))$/.exec(signed);
-  const unsigned = negative
-    ? negative.slice(1).join('')
-    : signed.replace(/^\+/, '');
-  const match = NUMBER_PATTERNS[decimalMark].exec(unsigned.trim());
+  const {digits, isNegative} = splitSign(text);
+  const match = NUMBER_PATTERNS[decimalMark].exec(digits);
   if (!match) {
     return null;
   }
@@ -46,7 +55,7 @@ export const parseAmount = (
     units.replace(/\D/g, '') + fraction.padEnd(3, '0').slice(0, 3),
   );
   const cents = Math.floor((tenthsOfCent + 5) / 10);
-  return negative && cents > 0 ? -cents : cents;
+  return isNegative && cents > 0 ? -cents : cents;
 };
 
 export const isAmount = (text: string): boolean =>
@@ -63,10 +72,16 @@ export const isAmbiguousAmount = (text: string): boolean => {
 export const inferDecimalMark = (
   amounts: string[],
 ): DecimalMark | undefined => {
-  const distinctAmounts = [...new Set(amounts)];
-  const countReadable = (mark: DecimalMark) =>
-    distinctAmounts.filter(text => parseAmount(text, mark) !== null).length;
-  const commaAdvantage = countReadable(',') - countReadable('.');
+  const commaAdvantage = sumBy(
+    [...new Set(amounts)].filter(text => text.length <= MAX_AMOUNT_LENGTH),
+    text => {
+      const {digits} = splitSign(text);
+      return (
+        Number(NUMBER_PATTERNS[','].test(digits)) -
+        Number(NUMBER_PATTERNS['.'].test(digits))
+      );
+    },
+  );
   if (commaAdvantage === 0) {
     return undefined;
   }
