@@ -38,8 +38,11 @@ export const createTokenManager = (
   const clearTokens = async () => {
     sessionGeneration += 1;
     pendingRefresh = null;
-    await tokenStore.clearTokens();
-    cachedTokens = null;
+    try {
+      await tokenStore.clearTokens();
+    } finally {
+      cachedTokens = null;
+    }
   };
 
   const refreshTokens = async ({

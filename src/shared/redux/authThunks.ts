@@ -22,7 +22,7 @@ export const signInWithGoogle =
     dispatch(signedIn(user));
   };
 
-/** Signs out on this device even when the server or Google cannot be reached. */
+/** Signs out on this device even when the server, Google or the keychain fails. */
 export const signOut =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {services, httpClient, tokenManager}) => {
@@ -34,6 +34,6 @@ export const signOut =
       }),
       services.google.signOut(),
     ]);
-    await tokenManager.clearTokens();
+    await Promise.allSettled([tokenManager.clearTokens()]);
     dispatch(signedOut());
   };
