@@ -1,3 +1,7 @@
+/** Removes the zero-width spaces and direction marks that text copied from a web page can carry. */
+export const removeZeroWidthCharacters = (text: string): string =>
+  text.replace(/[\u200b\u200e\u200f]/g, '');
+
 /** Lowercases `text`, removes diacritics and collapses whitespace, for search and comparison. */
 export const normalizeText = (text: string): string =>
   text

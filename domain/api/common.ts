@@ -1,19 +1,23 @@
 import {z} from 'zod';
 import {MAX_CENTS, toCents, type Money} from '../money';
+import {removeZeroWidthCharacters} from '../text';
 import {failWith} from './validation';
 
 export const MAX_PAGE_SIZE = 200;
 
 export const idSchema = z.guid().toLowerCase();
 
+const trimmedTextSchema = z
+  .string()
+  .overwrite(removeZeroWidthCharacters)
+  .trim();
+
 export const createTextSchema = (maxLength: number) =>
-  z.string().trim().min(1).max(maxLength);
+  trimmedTextSchema.min(1).max(maxLength);
 
 /** A missing, null or blank value becomes null. */
 export const createOptionalTextSchema = (maxLength: number) =>
-  z
-    .string()
-    .trim()
+  trimmedTextSchema
     .max(maxLength)
     .nullish()
     .transform(text => text || null);

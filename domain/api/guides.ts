@@ -61,7 +61,6 @@ export type GuideFieldsRequest = z.input<typeof guideFieldsSchema>;
 export type GuideFieldsInput = z.output<typeof guideFieldsSchema>;
 export type CreateGuideRequest = z.input<typeof createGuideSchema>;
 export type CreateGuideInput = z.output<typeof createGuideSchema>;
-export type UpdateGuideRequest = z.input<typeof updateGuideSchema>;
 export type UpdateGuideInput = z.output<typeof updateGuideSchema>;
 export type SubmitGuideInput = z.output<typeof submitGuideSchema>;
 export type SubmitDraftsInput = z.output<typeof submitDraftsSchema>;

@@ -60,7 +60,7 @@ export const uploadSchema = z.object({
   id: idSchema.optional(),
   agreementId: idSchema,
   fileName: createTextSchema(255),
-  contentBase64: z.string(),
+  contentBase64: z.base64(),
   encoding: z.enum(ENCODINGS).optional(),
 });
 

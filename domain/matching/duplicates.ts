@@ -1,3 +1,4 @@
+import {groupByKey} from '../collections';
 import {excludeVoided} from '../ledger/totals';
 import type {Ledger, PaymentPart} from '../ledger/types';
 import {sumAmounts, sumBy, type Cents} from '../money';
@@ -66,11 +67,10 @@ const findPairedLines = (
     return new Set(lines.filter(line => line[role] !== 0));
   }
 
+  const unpairedByAmount = groupByKey(lines, line => line[role]);
   const pairedLines = new Set<StatementLine>();
   const pairAmount = ({amount}: {amount: Cents}) => {
-    const match = lines.find(
-      line => line[role] === amount && !pairedLines.has(line),
-    );
+    const match = unpairedByAmount.get(amount)?.shift();
     if (match) {
       pairedLines.add(match);
     }

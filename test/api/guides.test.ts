@@ -242,3 +242,10 @@ describe('deleting a guide', () => {
     ).rejects.toMatchObject({status: 409, code: 'guide_not_draft'});
   });
 });
+
+test('a zero-width space does not make a guide number unique', async () => {
+  await clinic.createDraft({number: '5001'});
+  await expect(
+    clinic.createDraft({number: '\u200b5001'}),
+  ).rejects.toMatchObject({code: 'number_taken'});
+});

@@ -275,6 +275,25 @@ test('reset takes a decision back before Apply', async () => {
   ]);
 });
 
+test('Apply asks again when an accepted overpayment has grown', async () => {
+  const batch = await runStatement(clinic, buildStatement('204790;300,00;0'));
+  await decideLines(batch, [0], 'post');
+  await clinic.recordPayment(guide, '250.00');
+  await expect(
+    clinic.api.post(`/imports/${batch.id}/apply`),
+  ).rejects.toMatchObject({code: 'batch_changed'});
+});
+
+test('a line that repeats only its rejection is offered as new', async () => {
+  await clinic.addRejection(guide, '80.00');
+  const batch = await runStatement(
+    clinic,
+    buildStatement('204790;170,00;80,00'),
+  );
+  const {lines, unpostedLineIds} = await getFirstGroup(batch);
+  expect(unpostedLineIds).toEqual([lines[0].id]);
+});
+
 test('a decision on a kind leaves the other kinds held', async () => {
   const batch = await runStatement(
     clinic,

@@ -374,3 +374,12 @@ test.each([
     ).rejects.toMatchObject({status: 404});
   },
 );
+
+test('content that is not one base64 string is refused, not truncated', async () => {
+  const contentBase64 = [buildStatement('1;1,00;0', ' '), '2;2,00;0']
+    .map(chunk => Buffer.from(chunk).toString('base64'))
+    .join('');
+  await expect(
+    uploadStatement(clinic, '', {contentBase64}),
+  ).rejects.toMatchObject({fields: {contentBase64: {code: 'invalid'}}});
+});

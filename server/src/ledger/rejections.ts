@@ -18,7 +18,7 @@ import {readGuide} from '../guides/readGuide';
 import type {Scope} from '../scope';
 import {changeGuide, isRepeatedCreate, type GuideChildRow} from './changeGuide';
 import {assertNotVoided, postRejection, voidRejectionEntry} from './entries';
-import type {StoredRejection} from './types';
+import type {StoredLedger, StoredRejection} from './types';
 
 const getGuideItem = (db: Connection, guideId: number, uuid: string) => {
   const item = db.findRow<{id: number; procedureCode: string}>(
@@ -78,11 +78,12 @@ export const addRejection = (
   });
 };
 
-export const voidRejection = (
+const changeRejection = (
   db: Connection,
   scope: Scope,
   rejectionUuid: string,
-  {version, reason}: VoidInput,
+  expectedVersion: number,
+  change: (ledger: StoredLedger, rejection: StoredRejection) => void,
 ): Guide => {
   const {id, guideId} = getRecord<GuideChildRow>(
     db,
@@ -90,40 +91,36 @@ export const voidRejection = (
     'rejections',
     rejectionUuid,
   );
-  return changeGuide(db, scope, guideId, version, ledger =>
-    voidRejectionEntry(
-      db,
-      scope,
-      ledger,
-      getById(ledger.rejections, id),
-      reason,
-    ),
+  return changeGuide(db, scope, guideId, expectedVersion, ledger =>
+    change(ledger, getById(ledger.rejections, id)),
   );
 };
+
+export const voidRejection = (
+  db: Connection,
+  scope: Scope,
+  rejectionUuid: string,
+  {version, reason}: VoidInput,
+): Guide =>
+  changeRejection(db, scope, rejectionUuid, version, (ledger, rejection) =>
+    voidRejectionEntry(db, scope, ledger, rejection, reason),
+  );
 
 export const acceptLoss = (
   db: Connection,
   scope: Scope,
   rejectionUuid: string,
   {version}: VersionInput,
-): Guide => {
-  const {id, guideId} = getRecord<GuideChildRow>(
-    db,
-    scope,
-    'rejections',
-    rejectionUuid,
-  );
-  return changeGuide(db, scope, guideId, version, ledger => {
-    const rejection = getById(ledger.rejections, id);
+): Guide =>
+  changeRejection(db, scope, rejectionUuid, version, (ledger, rejection) => {
     assertRejectionIsActionable(rejection);
-    db.runStatement('UPDATE rejections SET acceptedAt = @now WHERE id = @id', {
-      id,
-      now: scope.now,
-    });
     rejection.acceptedAt = scope.now;
+    db.runStatement(
+      'UPDATE rejections SET acceptedAt = @acceptedAt WHERE id = @id',
+      rejection,
+    );
     ledger.pendingEvents.push({
       type: 'lossAccepted',
       amount: getClaimableAmount(rejection),
     });
   });
-};

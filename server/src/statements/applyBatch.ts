@@ -24,7 +24,8 @@ const differsFromReview = ([line, outcome]: [StoredLine, LineOutcome]) =>
   (line.matchGuideId !== outcome.matchGuideId ||
     line.result !== outcome.result ||
     line.hold !== outcome.hold ||
-    (line.decision.rejectRest && line.openAmount !== outcome.openAmount));
+    ((line.decision.rejectRest || line.decision.allowsOverpayment) &&
+      line.openAmount !== outcome.openAmount));
 
 /**
  * Posts a batch's lines that have no hold. When a result differs from the one that the user reviewed,

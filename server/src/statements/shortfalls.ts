@@ -1,8 +1,8 @@
 import {AppError} from '../../../domain/errors';
+import {calculateTotals} from '../../../domain/ledger/totals';
 import {planRemainder} from '../../../domain/matching/postingPlan';
 import {sumBy, type Cents} from '../../../domain/money';
 import type {Connection} from '../database/connection';
-import {calculateTotals} from '../../../domain/ledger/totals';
 import {loadLedgers} from '../ledger/loadLedger';
 import type {Scope} from '../scope';
 import type {EvaluatedBatch} from './batches';

@@ -7,6 +7,7 @@ import {
   type ColumnRole,
 } from '../../../../domain/api/statements';
 import {AppError} from '../../../../domain/errors';
+import {removeZeroWidthCharacters} from '../../../../domain/text';
 import {isAmount} from './amounts';
 import {getColumnKey} from './cells';
 import {NAME_PATTERNS, toWords} from './columnNames';
@@ -17,7 +18,6 @@ const HEADER_SEARCH_LENGTH = 64 * 1024;
 const MAX_COLUMN_NAME_LENGTH = 190;
 const MAX_COLUMN_COUNT = 500;
 const MAX_CELL_LENGTH = 500;
-const ZERO_WIDTH_CHARACTERS = /[\u200b\u200e\u200f]/g;
 
 /** Each line can come with a heading, a subtotal and a title. */
 const MAX_ROW_COUNT = 4 * MAX_STATEMENT_LINES;
@@ -198,10 +198,9 @@ export const readTable = (
 ): Table => {
   assertTextFormat(content);
   const {encoding = 'utf-8'} = columnMap;
-  const text = iconv
-    .decode(content, encoding)
-    .replace(/\r\n?/g, '\n')
-    .replace(ZERO_WIDTH_CHARACTERS, '');
+  const text = removeZeroWidthCharacters(
+    iconv.decode(content, encoding).replace(/\r\n?/g, '\n'),
+  );
   const location = findHeader(text, columnMap);
 
   if (!isDecoded(text)) {
