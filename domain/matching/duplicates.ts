@@ -77,11 +77,15 @@ const findPairedLines = (
   };
   for (const entry of entries) {
     const pairedCount = pairedLines.size;
-    entry.parts?.forEach(pairAmount);
-    // One statement can itemize a payment that another prints whole.
-    if (pairedLines.size === pairedCount) {
-      pairAmount(entry);
-    }
+    const parts = entry.parts ?? [];
+    parts.forEach(pairAmount);
+    // One statement can itemize a payment that another prints whole. `parts` omits a negative line.
+    const isItemized = pairedLines.size > pairedCount;
+    pairAmount(
+      isItemized
+        ? {amount: entry.amount - sumBy(parts, part => part.amount)}
+        : entry,
+    );
   }
   return pairedLines;
 };

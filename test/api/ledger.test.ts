@@ -170,3 +170,27 @@ describe('a dispute of an 80.00 rejection', () => {
     ]);
   });
 });
+
+describe('after its item is edited, a rejection', () => {
+  const editRejectedItem = async changes => {
+    const [consultation, exam] = guide.items;
+    const rejectedGuide = await clinic.addRejection(
+      await clinic.recordPayment(guide, '100.00'),
+      '30.00',
+      {guideItemId: exam.id},
+    );
+    return clinic.editGuide(rejectedGuide, {
+      items: [consultation, {...exam, ...changes}],
+    });
+  };
+
+  test('stays on that item', async () => {
+    const {items} = await editRejectedItem({unitPrice: '30.00'});
+    expect(items.map(item => item.rejectedTotal)).toEqual(['0.00', '30.00']);
+  });
+
+  test('shows the new procedure code', async () => {
+    const {rejections} = await editRejectedItem({procedureCode: '40101029'});
+    expect(rejections[0].procedureCode).toBe('40101029');
+  });
+});

@@ -167,6 +167,17 @@ describe.each([
     expect(balance).toMatchObject({posted: '0.00', ignored: '100.00'});
   });
 
+  test('postNew does not subtract a repeated negative line again', async () => {
+    const rows = ['204790;100,00;0', '204790;-30,00;0'];
+    await applyStatement(clinic, buildStatement(...rows));
+    await decideStatement(
+      buildStatement(...rows, '204790;40,00;0'),
+      [0],
+      'postNew',
+    );
+    expect((await getEntryAmounts()).paid).toEqual(['70.00', '40.00']);
+  });
+
   test('postNew ignores a line that an earlier statement itemized', async () => {
     await applyStatement(
       clinic,

@@ -157,6 +157,10 @@ describe('rows', () => {
     ]);
   });
 
+  test('keep an unlabelled sum beside a guide number when the other guides have none', () => {
+    expect(readAfterTwoLines('3;Caio;101;5,00\n3;Caio;;5,00')).toHaveLength(2);
+  });
+
   test('keep a repeat visit that is rejected in "Total" too', () => {
     expect(
       readAmounts('Guia;Pago;Glosado;Tipo\n1;0;10,00;Total\n1;0;10,00;Total'),

@@ -44,10 +44,18 @@ const findTotalsOfGuide = (rows: ParsedRow[]): ParsedRow[] => {
 };
 
 /** Returns the `rows` that repeat a guide's number and add up that guide's other rows. */
-export const findGuideTotals = (rows: ParsedRow[]): ParsedRow[] =>
-  splitByGuide(rows)
-    .filter(section => section.length > 1 && section[0].guideNumber !== '')
-    .flatMap(findTotalsOfGuide);
+export const findGuideTotals = (rows: ParsedRow[]): ParsedRow[] => {
+  const sections = splitByGuide(rows).filter(
+    ([firstRow]) => firstRow.guideNumber !== '',
+  );
+  const totalsBySection = sections
+    .filter(section => section.length > 1)
+    .map(findTotalsOfGuide)
+    .filter(totals => totals.length > 0);
+  // Where few guides have one, an unlabelled sum is a line that equals the others by coincidence.
+  const isCommon = totalsBySection.length >= sections.length / 2;
+  return totalsBySection.flat().filter(row => isCommon || hasTotalLabel(row));
+};
 
 /** A word in a column of procedure codes is a label, such as "Parcial". */
 const namesNothing = (row: ParsedRow, previousRow: ParsedRow | undefined) =>
