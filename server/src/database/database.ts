@@ -42,6 +42,22 @@ export const openDatabase = (
     maxThreads: 1,
   });
 
+  const runJob: Database['runJob'] = async (name, scope, input) => {
+    const releaseLock = await writeLock.acquire();
+    try {
+      const outcome: JobOutcome<JobResult<typeof name>> = await workerPool.run({name, scope, input});
+      if ('error' in outcome) {
+        const {code, params, fields} = outcome.error;
+        throw new AppError(code, params, fields);
+      }
+      return outcome.result;
+    } finally {
+      // The job is already durable in the WAL, so its response does not wait for the checkpoint. The
+      // next write does wait, or else it would run that checkpoint on the main thread.
+      workerPool.run(undefined, {name: 'checkpointWal'}).catch(process.emitWarning).finally(releaseLock);
+    }
+  };
+
   const purgeDeletedData = () =>
     writeLock.runExclusive(() =>
       workerPool.run(undefined, {name: 'purgeDeletedData'}),
@@ -58,16 +74,7 @@ export const openDatabase = (
       writeLock.runExclusive(() =>
         db.sqlite.transaction(operation).immediate(db),
       ),
-    runJob: (name, scope, input) =>
-      writeLock.runExclusive(async () => {
-        const outcome: JobOutcome<JobResult<typeof name>> =
-          await workerPool.run({name, scope, input});
-        if ('error' in outcome) {
-          const {code, params, fields} = outcome.error;
-          throw new AppError(code, params, fields);
-        }
-        return outcome.result;
-      }),
+    runJob,
     purgeDeletedData,
     close: async () => {
       clearInterval(purgeTimer);

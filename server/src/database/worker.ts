@@ -13,6 +13,9 @@ interface JobRequest {
 }
 
 const db = new Connection(Piscina.workerData.databasePath);
+db.sqlite.pragma('wal_autocheckpoint = 0');
+// 48 MB holds the pages that a 10,000-line statement changes, so none is written twice.
+db.sqlite.pragma('cache_size = -48000');
 
 const executeJob = ({name, scope, input}: JobRequest): JobOutcome<unknown> => {
   try {
@@ -27,6 +30,10 @@ const executeJob = ({name, scope, input}: JobRequest): JobOutcome<unknown> => {
     }
     throw error;
   }
+};
+
+export const checkpointWal = (): void => {
+ db.sqlite.pragma('wal_checkpoint(PASSIVE)');
 };
 
 export const purgeDeletedData = (): void => purgeIfDue(db, new Date());
