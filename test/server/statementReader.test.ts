@@ -310,6 +310,10 @@ describe('a refusal names its cause', () => {
     ['too_many_lines', buildLines(MAX_STATEMENT_LINES + 1)],
     ['unbalanced_quotes', 'Guia;Pago;Motivo\n1;1,00;"Sem fim\n2;2,00;'],
     ['misaligned_row', 'Guia,Pago,Glosa\n1,120,50,0'],
+    [
+      'misaligned_row',
+      'Guia;Paciente;Pago;Glosa\n1;Ana;9,00;0,00\n2;170,00;80,00',
+    ],
     ['misaligned_row', 'Guia,Pago,Glosa,Motivo\n1,120,50,,\n2,10,0,'],
     ['unreadable_amount', buildStatement('1;1,50;0', '2;2,50;0', '3;3.50;0')],
     ['rounded_guide_number', buildStatement('2,0479E+19;1,00;0')],
@@ -337,4 +341,21 @@ describe('a refusal names its cause', () => {
       MAX_STATEMENT_LINES,
     );
   });
+});
+
+test('an export that omits empty last cells is read', () => {
+  expect(
+    readAmounts('Guia;Paciente;Pago;Glosa\n1;Ana;9,00;1,00\n2;Rui;5,00'),
+  ).toEqual([
+    ['1', 900, 100],
+    ['2', 500, 0],
+  ]);
+});
+
+test('a summary by procedure under the grand total is not paid to the last guide', () => {
+  const content =
+    'Guia;Procedimento;Pago\n1;10101012;9,00\n2;10101012;5,00\nTotal geral;;14,00\n;10101012;14,00';
+  expect(
+    readAmounts(content).filter(([guideNumber]) => guideNumber === '2'),
+  ).toEqual([['2', 500, 0]]);
 });

@@ -45,7 +45,11 @@ export const openDatabase = (
   const runJob: Database['runJob'] = async (name, scope, input) => {
     const releaseLock = await writeLock.acquire();
     try {
-      const outcome: JobOutcome<JobResult<typeof name>> = await workerPool.run({name, scope, input});
+      const outcome: JobOutcome<JobResult<typeof name>> = await workerPool.run({
+        name,
+        scope,
+        input,
+      });
       if ('error' in outcome) {
         const {code, params, fields} = outcome.error;
         throw new AppError(code, params, fields);
@@ -54,7 +58,10 @@ export const openDatabase = (
     } finally {
       // The job is already durable in the WAL, so its response does not wait for the checkpoint. The
       // next write does wait, or else it would run that checkpoint on the main thread.
-      workerPool.run(undefined, {name: 'checkpointWal'}).catch(process.emitWarning).finally(releaseLock);
+      workerPool
+        .run(undefined, {name: 'checkpointWal'})
+        .catch(process.emitWarning)
+        .finally(releaseLock);
     }
   };
 

@@ -33,7 +33,7 @@ const executeJob = ({name, scope, input}: JobRequest): JobOutcome<unknown> => {
 };
 
 export const checkpointWal = (): void => {
- db.sqlite.pragma('wal_checkpoint(PASSIVE)');
+  db.sqlite.pragma('wal_checkpoint(PASSIVE)');
 };
 
 export const purgeDeletedData = (): void => purgeIfDue(db, new Date());

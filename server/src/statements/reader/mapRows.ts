@@ -87,6 +87,9 @@ const isLabelledTotal = (row: MappedRow) => {
     : row.cells.some(isTotalLabel);
 };
 
+export const isGrandTotal = ({cells}: TableRow): boolean =>
+  cells.some(cell => /^(total|total geral|grand total)\W*$/i.test(cell));
+
 const isTitle = (row: MappedRow) => {
   if (isIdentifier(row.guideNumber) || isIdentifier(row.procedureCode)) {
     return false;
@@ -120,18 +123,46 @@ export const findSkipReason = (
   return isTitle(row) ? 'title' : null;
 };
 
-/** An unquoted separator inside a cell shifts the following cells into the wrong columns. */
-export const assertAligned = ({header}: Table, rows: TableRow[]): void => {
+/** An unquoted separator inside a cell shifts the following cells to the right. */
+const findLongRow = ({header}: Table, rows: TableRow[]) => {
   const headerWidth = header.cells.length;
   // Some exports end every row but the header with a separator.
   const hasTrailingSeparators = rows.every(
     ({cells}) => cells.length > headerWidth,
   );
-  const misalignedRow = rows.find(
+  return rows.find(
     ({cells}) =>
       cells.length > headerWidth &&
       (!hasTrailingSeparators || cells.slice(headerWidth).some(Boolean)),
   );
+};
+
+/** A missing cell shifts the following cells to the left, unless the export just omits empty last cells. */
+const findShortRow = (
+  {columns}: Table,
+  rows: TableRow[],
+  columnMap: ColumnMap,
+) => {
+  const printsEmptyLastCells = rows.some(
+    ({cells}) =>
+      cells.length >= columns.length &&
+      !/[\p{L}1-9]/u.test(cells[columns.length - 1]),
+  );
+  const hasOptionalColumnBeforePaid =
+    findColumnIndex(columns, columnMap.paidAmount) > 1;
+  return printsEmptyLastCells && hasOptionalColumnBeforePaid
+    ? rows.find(({cells}) => cells.length < columns.length)
+    : undefined;
+};
+
+export const assertAligned = (
+  table: Table,
+  rows: MappedRow[],
+  columnMap: ColumnMap,
+): void => {
+  const guideRows = rows.filter(row => isIdentifier(row.guideNumber));
+  const misalignedRow =
+    findLongRow(table, rows) ?? findShortRow(table, guideRows, columnMap);
   if (misalignedRow) {
     throw new AppError('misaligned_row', {row: misalignedRow.rowNumber});
   }

@@ -7,7 +7,12 @@ import {
 } from '../../../../domain/api/statements';
 import type {IsoDate} from '../../../../domain/dates';
 import {AppError} from '../../../../domain/errors';
-import {assertAligned, createRowMapper, findSkipReason} from './mapRows';
+import {
+  assertAligned,
+  createRowMapper,
+  findSkipReason,
+  isGrandTotal,
+} from './mapRows';
 import {parseLines, resolveDecimalMark, type ParsedLine} from './parseLines';
 import {findItems, inheritFromParent, isHeading} from './structure';
 import type {Table} from './table';
@@ -48,7 +53,7 @@ export const readStatement = (
     !skipReasons.get(rowNumber);
 
   const dataRows = rows.filter(isKept);
-  assertAligned(table, dataRows);
+  assertAligned(table, dataRows, columnMap);
   const decimalMark = resolveDecimalMark(
     table.columns,
     rows,
@@ -56,7 +61,12 @@ export const readStatement = (
   );
   const parsedRows = parseLines(dataRows, {...columnMap, decimalMark}, today);
 
-  const headings = [...findItems(parsedRows).keys()].filter(isHeading);
+  const grandTotalRowNumber =
+    rows.findLast(row => !isKept(row) && isGrandTotal(row))?.rowNumber ??
+    Infinity;
+  const headings = [
+    ...findItems(parsedRows, grandTotalRowNumber).keys(),
+  ].filter(isHeading);
   const guideTotals = findGuideTotals(parsedRows);
   const sectionTotals = findSectionTotals(
     parsedRows,
@@ -66,9 +76,10 @@ export const readStatement = (
     skipReasons.set(row.rowNumber, 'total');
   }
   headings.forEach(row => skipReasons.set(row.rowNumber, 'heading'));
-  findItems(parsedRows.filter(row => !sectionTotals.has(row))).forEach(
-    inheritFromParent,
-  );
+  findItems(
+    parsedRows.filter(row => !sectionTotals.has(row)),
+    grandTotalRowNumber,
+  ).forEach(inheritFromParent);
 
   const lines = parsedRows.filter(isKept);
   if (lines.length === 0) {

@@ -1,8 +1,14 @@
 import type {ParsedRow} from './parseLines';
 import {isSumOfRows} from './totalRows';
 
-/** Maps each line that has item rows under it, with a procedure code and no guide number, to those. */
-export const findItems = (lines: ParsedRow[]): Map<ParsedRow, ParsedRow[]> => {
+/**
+ * Maps each line that has item rows under it, with a procedure code and no guide number, to those.
+ * A guide's items end at `grandTotalRowNumber`: a summary by procedure can follow that row.
+ */
+export const findItems = (
+  lines: ParsedRow[],
+  grandTotalRowNumber: number,
+): Map<ParsedRow, ParsedRow[]> => {
   const itemsByParent = new Map<ParsedRow, ParsedRow[]>();
   let parent: ParsedRow | undefined;
   for (const line of lines) {
@@ -13,6 +19,12 @@ export const findItems = (lines: ParsedRow[]): Map<ParsedRow, ParsedRow[]> => {
       line.patientName !== parent.patientName;
     if (line.guideNumber !== '') {
       parent = line;
+    } else if (
+      parent &&
+      parent.rowNumber < grandTotalRowNumber &&
+      grandTotalRowNumber < line.rowNumber
+    ) {
+      parent = undefined;
     } else if (line.procedureCode !== null && isOtherPatient) {
       // Another patient's row has lost its guide number, and must not be paid to the guide above.
       parent = undefined;
