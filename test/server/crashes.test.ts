@@ -13,7 +13,7 @@ const SPILLED_BYTE_COUNT = 8_000_000;
 
 /** Writes more than SQLite's cache holds, which spills uncommitted pages to the WAL, and never returns. */
 const SPILL_AND_HANG_SQL = `
-  INSERT INTO padding VALUES (randomblob(30000000));
+  INSERT INTO padding VALUES (randomblob(80000000));
   SELECT count(*) FROM (WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i FROM n) SELECT i FROM n);`;
 
 const withDatabase = (databasePath, action) => {
