@@ -14,6 +14,9 @@ const ICONS = {
   IconNext: <ChevronRight size={22} color={colors.text} />,
 };
 
+/** Extends over the sheet's padding, so that a day is a full touch target at a width of 320. */
+const CONTAINER_STYLE = {marginHorizontal: -10};
+
 const toIsoDate = (date: DateType) => dayjs(date).format(ISO_DATE_FORMAT);
 
 /** No date in the app can be in the future, so both calendars end at today. */
@@ -22,6 +25,7 @@ const useCommonProps = () => ({
   maxDate: useToday(),
   components: ICONS,
   weekdaysFormat: 'short' as const,
+  style: CONTAINER_STYLE,
   styles,
 });
 

@@ -79,7 +79,7 @@ export const FiguresRow = ({
         <RateBadge rate={figures.rejectionRate} />
       </Touchable>
       {bar && <Bar {...bar} />}
-      <View style={layout.wrappingRow}>
+      <View style={[layout.wrappingRow, styles.figures]}>
         {MONEY_COLUMNS.map(figure => (
           <Touchable
             key={figure}
@@ -107,5 +107,7 @@ const styles = StyleSheet.create({
   },
   bar: {flex: 1, minWidth: 4, borderRadius: radii.pill},
   line: {width: '100%', minHeight: sizes.touchTarget},
-  cell: {flexGrow: 1, minWidth: '30%', minHeight: sizes.touchTarget},
+  figures: {justifyContent: 'space-between'},
+  // Cells do not grow, so that the columns line up from row to row.
+  cell: {minWidth: '30%', minHeight: sizes.touchTarget},
 });

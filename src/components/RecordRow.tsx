@@ -9,17 +9,26 @@ import {Touchable} from './Touchable';
 
 interface RecordRowProps {
   title: string;
+  /** A full-width line between the title and the details. */
+  subtitle?: string;
   details: string;
+  /** Follows `details`, and stays whole when they are truncated. */
+  dateText?: string;
+  /** The lines that `title` and `details` may each take. */
+  maxLineCount?: number;
   amount: Money;
   /** Shown under the amount. */
   status?: ReactNode;
   onPress?: () => void;
 }
 
-/** A two-line row of a PagedList: title and amount, then details and status. */
+/** A row of a PagedList: title and amount, then details and status. */
 export const RecordRow = ({
   title,
+  subtitle,
   details,
+  dateText,
+  maxLineCount = 1,
   amount,
   status,
   onPress,
@@ -27,15 +36,31 @@ export const RecordRow = ({
   const content = (
     <>
       <View style={layout.row}>
-        <AppText variant="subheading" numberOfLines={1} style={layout.fill}>
+        <AppText
+          variant="subheading"
+          numberOfLines={maxLineCount}
+          style={layout.fill}>
           {title}
         </AppText>
         <MoneyText variant="subheading" amount={amount} />
       </View>
-      <View style={[layout.wrappingRow, styles.secondLine]}>
-        <AppText variant="caption" numberOfLines={2} style={styles.details}>
-          {details}
+      {subtitle !== undefined && (
+        <AppText variant="caption" numberOfLines={1}>
+          {subtitle}
         </AppText>
+      )}
+      <View style={[layout.wrappingRow, styles.secondLine]}>
+        <View style={styles.details}>
+          <AppText
+            variant="caption"
+            numberOfLines={maxLineCount}
+            style={layout.shrink}>
+            {details}
+          </AppText>
+          {dateText !== undefined && (
+            <AppText variant="caption">· {dateText}</AppText>
+          )}
+        </View>
         <View style={layout.row}>{status}</View>
       </View>
     </>
@@ -52,5 +77,11 @@ export const RecordRow = ({
 const styles = StyleSheet.create({
   row: {gap: spacing.xs, paddingVertical: spacing.md},
   secondLine: {justifyContent: 'flex-end', rowGap: spacing.xs},
-  details: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  details: {
+    flexDirection: 'row',
+    gap: 3,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130,
+  },
 });

@@ -7,6 +7,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AppText} from '../components/AppText';
 import type {Icon} from '../components/icon';
 import {CheckScreen} from '../screens/check/CheckScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
@@ -14,7 +15,7 @@ import {GuidesScreen} from '../screens/guides/list/GuidesScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {ROUTES} from '../shared/utils/routes';
-import {colors, typography} from '../styles/theme';
+import {colors, fonts} from '../styles/theme';
 
 export type TabParams = Record<
   'Dashboard' | 'Guides' | 'Check' | 'Reports' | 'More',
@@ -28,6 +29,16 @@ const Tab = createBottomTabNavigator<TabParams>();
 const createTabOptions = (title: string, TabIcon: Icon) => ({
   title,
   tabBarAccessibilityLabel: title,
+  tabBarLabel: ({color, focused}: {color: string; focused: boolean}) => (
+    <AppText
+      variant="caption"
+      color={color}
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[styles.label, focused && styles.focusedLabel]}>
+      {title}
+    </AppText>
+  ),
   tabBarIcon: ({color}: {color: string}) => <TabIcon size={22} color={color} />,
 });
 
@@ -38,10 +49,8 @@ export const TabNavigator = () => {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}>
       <Tab.Screen
@@ -75,5 +84,6 @@ export const TabNavigator = () => {
 
 const styles = StyleSheet.create({
   // The label extends over the tab's padding, so that it fits at a width of 320.
-  label: {...typography.captionStrong, maxWidth: '120%', marginHorizontal: -5},
+  label: {maxWidth: '120%', marginHorizontal: -5},
+  focusedLabel: {fontFamily: fonts.bold},
 });

@@ -21,5 +21,7 @@ export const layout = StyleSheet.create({
   tightStack: {gap: spacing.xs},
   column: {width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center'},
   centered: {alignItems: 'center', justifyContent: 'center'},
+  /** Icon buttons that end a title bar: the last icon lines up with the content's edge. */
+  trailingIcons: {flexDirection: 'row', marginRight: -spacing.md},
   topDivider: {borderTopWidth: 1, borderTopColor: colors.divider},
 });

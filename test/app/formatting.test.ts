@@ -1,3 +1,4 @@
+import {createDateFormatters} from '../../src/shared/utils/dateFormat';
 import {createNumberFormatters} from '../../src/shared/utils/numberFormat';
 import {normalizeTypedAmount} from '../../src/shared/utils/typedAmount';
 
@@ -28,4 +29,18 @@ test.each([
   expect(
     createNumberFormatters(language, currency).formatMoney('12345678.90'),
   ).toBe(expected);
+});
+
+describe('on 8 January 2027', () => {
+  beforeAll(() => jest.useFakeTimers({now: new Date('2027-01-08T15:00:00Z')}));
+  afterAll(() => jest.useRealTimers());
+
+  test.each([
+    ['2027-11-30', '30 Nov'],
+    ['2026-07-09', '9 Jul'],
+    ['2026-07-08', '8 Jul 2026'],
+  ])('the short form of %s is %s', (date, expected) => {
+    const {formatShortDate} = createDateFormatters('en', 'America/Sao_Paulo');
+    expect(formatShortDate(date)).toBe(expected);
+  });
 });

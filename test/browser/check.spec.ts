@@ -286,6 +286,18 @@ test('a guide created from held lines takes their payment', async ({
   ]);
 });
 
+test('a guide created from a line without a procedure names the missing field', async ({
+  page,
+  clinic,
+}) => {
+  await applyStatement(clinic, buildStatement('5001;96,50;0'));
+  await openBatch(page, clinic);
+  await tapButton(page, 'Create guide');
+  await tapButton(page, 'Submit');
+
+  await expect(getText(page, 'Procedure code: Required')).toBeVisible();
+});
+
 test('a line is linked to a guide found by search', async ({page, clinic}) => {
   const guide = await clinic.createSubmittedGuide({
     patientName: 'Otávio Nunes',

@@ -140,3 +140,13 @@ test('a failed save is visible without scrolling', async ({page, clinic}) => {
     ),
   ).toBeInViewport();
 });
+
+test('a new guide starts with the only doctor selected', async ({
+  page,
+  clinic,
+}) => {
+  await openClinic(page, clinic);
+  await openNewGuideForm(page);
+
+  await expect(getButton(page, /^Doctor/)).toContainText(clinic.doctor.name);
+});

@@ -144,10 +144,9 @@ describe('a successful extraction', () => {
     const {requests} = await photographGuide({
       extract: succeedWith({fields: {items: [{...ITEM, quantity: undefined}]}}),
     });
+    await screen.findByText('Partly read. Tap to complete it.');
     await pressButton('Save draft');
-    expect(
-      screen.getByText('Partly read. Tap to complete it.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/^Quantity: /)).toBeOnTheScreen();
     expect(requests.map(({route}) => route)).not.toContain('POST /guides');
   });
 

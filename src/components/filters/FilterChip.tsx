@@ -82,7 +82,7 @@ export const FilterChip = ({
 };
 
 const styles = StyleSheet.create({
-  chip: {flexDirection: 'row'},
+  chip: {flexDirection: 'row', flexShrink: 1},
   // The visible pill is shorter than its touch target.
   surface: {
     top: spacing.xs,
@@ -90,8 +90,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
-  button: {gap: 6, minHeight: sizes.touchTarget, paddingHorizontal: spacing.md},
+  button: {
+    flexShrink: 1,
+    gap: 6,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+  },
   beforeClearButton: {paddingRight: 0},
-  label: {maxWidth: 180},
+  label: {flexShrink: 1, maxWidth: 180},
   clearButton: {width: sizes.touchTarget, marginLeft: -spacing.xs},
 });

@@ -1,12 +1,14 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../shared/hooks/useFormat';
+import {useIsCompact} from '../../shared/hooks/useIsCompact';
 import {useReportQuery} from '../../shared/hooks/useReportQuery';
 import {periodSelected} from '../../shared/redux/filtersSlice';
 import {useAppDispatch} from '../../shared/redux/hooks';
+import {layout} from '../../styles/layout';
 import {useOverlay} from '../overlay/OverlayProvider';
 import {CompanyFilter} from './CompanyFilter';
-import {FilterBar} from './FilterBar';
 import {FilterChip, type ChipAppearance} from './FilterChip';
 import {PeriodSheet} from './PeriodSheet';
 
@@ -16,6 +18,7 @@ export const ReportFilters = ({appearance}: {appearance?: ChipAppearance}) => {
   const {formatPeriod} = useFormat();
   const dispatch = useAppDispatch();
   const openOverlay = useOverlay();
+  const isCompact = useIsCompact();
   const period = useReportQuery();
   const openPeriodSheet = () =>
     openOverlay(close => (
@@ -27,17 +30,24 @@ export const ReportFilters = ({appearance}: {appearance?: ChipAppearance}) => {
     ));
 
   return (
-    <FilterBar>
+    <View style={layout.wrappingRow}>
       <FilterChip
-        icon={CalendarIcon}
+        icon={isCompact ? undefined : CalendarIcon}
         label={formatPeriod(period)}
         appearance={appearance}
         onPress={openPeriodSheet}
       />
-      <CompanyFilter
-        placeholder={t('registry.companies.all')}
-        appearance={appearance}
-      />
-    </FilterBar>
+      <View style={styles.company}>
+        <CompanyFilter
+          placeholder={isCompact ? undefined : t('registry.companies.all')}
+          appearance={appearance}
+        />
+      </View>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // A long company name is truncated. Below this basis the chip wraps onto its own line.
+  company: {flexDirection: 'row', flexGrow: 1, flexBasis: 130},
+});

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
-import {colors, radii, spacing} from '../../styles/theme';
+import {colors, radii, shadows, spacing} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {ButtonRow} from '../layout/ButtonRow';
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     padding: 20,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
   },
   message: {marginBottom: spacing.md},
 });

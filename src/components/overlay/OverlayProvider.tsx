@@ -10,6 +10,7 @@ import {Keyboard, View} from 'react-native';
 import {createRequiredContext} from '../../shared/utils/createRequiredContext';
 import {layout} from '../../styles/layout';
 import {OverlayLayer} from './OverlayLayer';
+import {useHideToast} from './ToastProvider';
 
 type RenderOverlay = (close: () => void) => ReactElement;
 
@@ -31,20 +32,26 @@ const [OverlayContext, useOpenOverlay] =
 export const OverlayProvider = ({children}: {children: ReactNode}) => {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
   const nextId = useRef(0);
+  const hideToast = useHideToast();
 
-  const openOverlay = useCallback((render: RenderOverlay) => {
-    const id = nextId.current++;
-    const close = () =>
-      setOverlays(current =>
-        current.map(overlay =>
-          overlay.id === id ? {...overlay, isClosing: true} : overlay,
-        ),
-      );
-    const element = render(close);
-    Keyboard.dismiss();
-    setOverlays(current => [...current, {id, element, isClosing: false}]);
-    return close;
-  }, []);
+  const openOverlay = useCallback(
+    (render: RenderOverlay) => {
+      const id = nextId.current++;
+      const close = () =>
+        setOverlays(current =>
+          current.map(overlay =>
+            overlay.id === id ? {...overlay, isClosing: true} : overlay,
+          ),
+        );
+      const element = render(close);
+      Keyboard.dismiss();
+      // The previous action's toast would cover the overlay's fields.
+      hideToast();
+      setOverlays(current => [...current, {id, element, isClosing: false}]);
+      return close;
+    },
+    [hideToast],
+  );
 
   const removeOverlay = useCallback(
     (id: number) =>

@@ -28,6 +28,9 @@ export const [ToastContext, useToast] =
     'ToastContext',
   );
 
+export const [HideToastContext, useHideToast] =
+  createRequiredContext<() => void>('HideToastContext');
+
 export const ToastProvider = ({children}: {children: ReactNode}) => {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<
@@ -42,16 +45,18 @@ export const ToastProvider = ({children}: {children: ReactNode}) => {
     [],
   );
 
+  const hideToast = useCallback(() => setToast(undefined), []);
+
   useEffect(() => {
     if (toast) {
-      const timer = setTimeout(() => setToast(undefined), toast.durationMs);
+      const timer = setTimeout(hideToast, toast.durationMs);
       return () => clearTimeout(timer);
     }
-  }, [toast]);
+  }, [hideToast, toast]);
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <HideToastContext value={hideToast}>{children}</HideToastContext>
       {/* Always mounted: it learns the keyboard's height only from keyboard events. */}
       <KeyboardAvoidingView
         behavior="padding"

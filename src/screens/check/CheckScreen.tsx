@@ -83,8 +83,8 @@ export const CheckScreen = () => {
   const toolbar = (
     <FilterBar>
       <SelectFilter
-        title={t('check.list.status')}
-        allLabel={t('check.list.allStatuses')}
+        title={t('common.status')}
+        allLabel={t('common.allStatuses')}
         options={STATUS_OPTIONS.map(value => ({
           value,
           label: t(`check.statuses.${value}`),

@@ -30,6 +30,8 @@ export const PayerRow = ({payer}: {payer: PayerBehavior}) => {
   const statement = lastStatementOn
     ? t('payers.lastStatementOn', {date: formatShortDate(lastStatementOn)})
     : t('payers.noStatement');
+  // A rate of 0% means nothing until the payer has paid or rejected something.
+  const hasResponded = daysToPay !== null || Boolean(payer.rejectionRate);
   return (
     <Touchable
       onPress={() =>
@@ -41,7 +43,7 @@ export const PayerRow = ({payer}: {payer: PayerBehavior}) => {
           <AppText variant="label" numberOfLines={2} style={layout.fill}>
             {payerName}
           </AppText>
-          <RateBadge rate={payer.rejectionRate} />
+          {hasResponded && <RateBadge rate={payer.rejectionRate} />}
         </View>
         <AppText variant="caption">{speed}</AppText>
         <AppText variant="caption">{statement}</AppText>

@@ -32,6 +32,7 @@ export const PaymentsScreen = ({
         payment.agreementName,
         payment.reference,
       )}
+      maxLineCount={2}
       amount={payment.amount}
       status={
         <AppText variant="caption">

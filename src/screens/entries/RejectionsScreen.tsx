@@ -40,8 +40,8 @@ export const RejectionsScreen = ({
   const extraChips = [
     <SelectFilter
       key="state"
-      title={t('entries.state')}
-      allLabel={t('entries.allStates')}
+      title={t('common.status')}
+      allLabel={t('common.allStatuses')}
       options={stateOptions}
       value={filter.state}
       onChange={state => updateFilter({state})}
@@ -59,7 +59,9 @@ export const RejectionsScreen = ({
   const renderRow = (rejection: RejectionListItem) => (
     <RecordRow
       title={getReasonLabel(rejection)}
-      details={`${rejection.patientName}\n${joinDetails(rejection.guideNumber, rejection.agreementName)}`}
+      subtitle={rejection.patientName}
+      details={joinDetails(rejection.guideNumber, rejection.agreementName)}
+      maxLineCount={2}
       amount={rejection.amount}
       status={
         <RejectionStateBadge

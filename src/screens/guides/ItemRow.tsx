@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import type {GuideItemRequest} from '../../../domain/api/guides';
 import {toCents, toMoney, type Cents} from '../../../domain/money';
 import {ListRow} from '../../components/ListRow';
@@ -18,11 +19,12 @@ export const ItemRow = ({
   item: GuideItemRequest;
   onPress?: () => void;
 }) => {
+  const {t} = useTranslation();
   const {formatMoney} = useFormat();
   const {description, procedureCode, quantity, unitPrice} = item;
   return (
     <ListRow
-      title={description || procedureCode || MISSING_VALUE}
+      title={description || procedureCode || t('guides.unknownProcedure')}
       subtitle={joinDetails(
         description && (procedureCode || MISSING_VALUE),
         `${quantity || MISSING_VALUE} × ${unitPrice ? formatMoney(unitPrice) : MISSING_VALUE}`,

@@ -10,7 +10,7 @@ export const SORT_KEYS = [
   'rejectionRate',
   'name',
 ] as const;
-export type SortKey = (typeof SORT_KEYS)[number];
+type SortKey = (typeof SORT_KEYS)[number];
 
 export interface SortOrder {
   key: SortKey;

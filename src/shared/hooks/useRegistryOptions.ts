@@ -35,6 +35,10 @@ const toOption = (entry: AnyRegistryEntry, t: TFunction): RegistryOption => {
   return {...option, label: entry.name, description: entry.taxId ?? undefined};
 };
 
+/** Returns the value to preselect when `options` leaves no choice. */
+export const getOnlyValue = (options: Option[]): string | undefined =>
+  options.length === 1 ? options[0].value : undefined;
+
 /** The organization's agreements, doctors or companies, sorted by name. */
 export const useRegistryOptions = (kind: RegistryKind): RegistryOption[] => {
   const {t} = useTranslation();

@@ -1,4 +1,5 @@
 import {createInstance} from 'i18next';
+import type {Language} from '../../../domain/languages';
 import {createNumberFormatters} from '../utils/numberFormat';
 import {en} from './en';
 import {pt} from './pt';
@@ -9,8 +10,7 @@ declare module 'i18next' {
   }
 }
 
-export const LANGUAGES = ['en', 'pt-BR'] as const;
-export type Language = (typeof LANGUAGES)[number];
+export type {Language};
 
 export const DEVICE_LANGUAGE: Language = Intl.DateTimeFormat()
   .resolvedOptions()

@@ -6,7 +6,10 @@ import {
   type IsoDate,
   type Period,
 } from '../../../domain/dates';
-import type {Language} from '../i18n';
+import type {Language} from '../../../domain/languages';
+
+/** A date nearer to today than this is unambiguous without its year. */
+const IMPLIED_YEAR_MONTH_COUNT = 6;
 
 const capitalizeText = (text: string) =>
   text.charAt(0).toUpperCase() + text.slice(1);
@@ -20,13 +23,18 @@ export const createDateFormatters = (language: Language, timeZone: string) => {
   const formatWithPattern = (date: IsoDate, pattern: string) =>
     dayjs(date).locale(language.toLowerCase()).format(pattern);
   const isSameYear = (a: IsoDate, b: IsoDate) => dayjs(a).isSame(b, 'year');
-  const isCurrentYear = (date: IsoDate) =>
-    isSameYear(date, getDateInZone(new Date(), timeZone));
+  const isYearImplied = (date: IsoDate) => {
+    const today = getDateInZone(new Date(), timeZone);
+    return (
+      isSameYear(date, today) ||
+      Math.abs(dayjs(date).diff(today, 'month')) < IMPLIED_YEAR_MONTH_COUNT
+    );
+  };
 
   const formatDate = (date: IsoDate) => formatWithPattern(date, 'D MMM YYYY');
-  /** Omits the year when it is the current one. */
+  /** Omits the year of a date in the current year or near today. */
   const formatShortDate = (date: IsoDate) =>
-    isCurrentYear(date) ? formatWithPattern(date, 'D MMM') : formatDate(date);
+    isYearImplied(date) ? formatWithPattern(date, 'D MMM') : formatDate(date);
   const formatShortMonth = (date: IsoDate) =>
     capitalizeText(formatWithPattern(date, 'MMM'));
   const formatMonth = (date: IsoDate) =>

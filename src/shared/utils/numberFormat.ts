@@ -1,5 +1,5 @@
+import type {Language} from '../../../domain/languages';
 import type {Money} from '../../../domain/money';
-import type {Language} from '../i18n';
 
 const COMPACT_SUFFIXES: Record<Language, string[]> = {
   en: ['', 'k', 'M', 'B'],

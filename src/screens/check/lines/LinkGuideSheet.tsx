@@ -29,7 +29,8 @@ const GuideOption = ({
   return (
     <RecordRow
       title={guide.patientName}
-      details={joinDetails(guide.number, formatShortDate(guide.serviceDate))}
+      details={guide.number}
+      dateText={formatShortDate(guide.serviceDate)}
       amount={guide.openTotal}
       status={<StatusBadge status={guide.status} />}
       onPress={handlePress}

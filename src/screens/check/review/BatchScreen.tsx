@@ -1,6 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {Batch} from '../../../../domain/api/statements';
 import type {IsoDate} from '../../../../domain/dates';
 import {AppText} from '../../../components/AppText';
@@ -13,8 +14,8 @@ import {MenuSheet} from '../../../components/overlay/MenuSheet';
 import {useOverlay} from '../../../components/overlay/OverlayProvider';
 import type {ScreenProps} from '../../../routes/stack';
 import {useErrorMessage} from '../../../shared/hooks/useErrorMessage';
-import {useIsCompact} from '../../../shared/hooks/useIsCompact';
 import {useIsOffline} from '../../../shared/hooks/useIsOffline';
+import {layout} from '../../../styles/layout';
 import {ConnectionNotice} from '../ConnectionNotice';
 import {ProgressBar} from '../ProgressBar';
 import {StepLabel} from '../StepLabel';
@@ -32,7 +33,6 @@ export const BatchScreen = ({route}: ScreenProps<'Batch'>) => {
   const openOverlay = useOverlay();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
-  const isCompact = useIsCompact();
   const query = useBatch(batchId);
   const {
     applyState,
@@ -49,22 +49,24 @@ export const BatchScreen = ({route}: ScreenProps<'Batch'>) => {
 
   const renderActions = (batch: Batch) => (
     <>
-      {isPreview && !isCompact && <StepLabel step={3} />}
+      {isPreview && <StepLabel step={3} />}
       {batch.status !== 'discarded' && (
-        <IconButton
-          icon={EllipsisVertical}
-          label={t('common.moreActions')}
-          onPress={() =>
-            openOverlay(close => (
-              <MenuSheet
-                title={batch.fileName}
-                subtitle={batch.agreementName}
-                actions={getMenuActions(batch)}
-                onClose={close}
-              />
-            ))
-          }
-        />
+        <View style={layout.trailingIcons}>
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('common.moreActions')}
+            onPress={() =>
+              openOverlay(close => (
+                <MenuSheet
+                  title={batch.fileName}
+                  subtitle={batch.agreementName}
+                  actions={getMenuActions(batch)}
+                  onClose={close}
+                />
+              ))
+            }
+          />
+        </View>
       )}
     </>
   );

@@ -14,6 +14,7 @@ import {useOverlay} from '../../../components/overlay/OverlayProvider';
 import {Touchable} from '../../../components/Touchable';
 import {useAppNavigation} from '../../../routes/stack';
 import {useFormat} from '../../../shared/hooks/useFormat';
+import {useIsCompact} from '../../../shared/hooks/useIsCompact';
 import {ROUTES} from '../../../shared/utils/routes';
 import {layout} from '../../../styles/layout';
 import {radii, spacing, tones} from '../../../styles/theme';
@@ -24,6 +25,7 @@ const ResultTile = ({batch, result}: {batch: Batch; result: LineResult}) => {
   const {t} = useTranslation();
   const {formatNumber} = useFormat();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
   const {foreground, background} = tones[RESULT_TONES[result]];
   const {paid, rejected} = batch.totalsByResult[result];
   return (
@@ -35,8 +37,8 @@ const ResultTile = ({batch, result}: {batch: Batch; result: LineResult}) => {
         })
       }
       style={[styles.tile, {backgroundColor: background}]}>
-      <View style={[layout.wrappingRow, styles.header]}>
-        <AppText variant="label" color={foreground}>
+      <View style={!isCompact && layout.spacedRow}>
+        <AppText variant="label" color={foreground} style={layout.shrink}>
           {t(`check.results.${result}`)}
         </AppText>
         <AppText variant="heading" color={foreground}>

@@ -29,7 +29,10 @@ import {
 } from '../../../network/statementsApi';
 import type {ScreenProps} from '../../../routes/stack';
 import {useIsOffline} from '../../../shared/hooks/useIsOffline';
-import {useRegistryOptions} from '../../../shared/hooks/useRegistryOptions';
+import {
+  getOnlyValue,
+  useRegistryOptions,
+} from '../../../shared/hooks/useRegistryOptions';
 import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
 import {useServices} from '../../../shared/services';
 import {ROUTES} from '../../../shared/utils/routes';
@@ -61,7 +64,7 @@ export const NewCheckScreen = ({
     useState<Pick<UploadInput, 'fileName' | 'contentBase64'>>();
   const [sentFraction, setSentFraction] = useState<number>();
   const {control, createSubmitHandler} = useSchemaForm(schema, {
-    agreementId: route.params?.agreementId ?? '',
+    agreementId: route.params?.agreementId ?? getOnlyValue(agreements) ?? '',
   });
   const failedEncoding = isApiError(upload.error)
     ? upload.error.params?.encoding

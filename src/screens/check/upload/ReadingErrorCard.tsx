@@ -29,17 +29,17 @@ export const ReadingErrorCard = ({
   return (
     <Card>
       <Notice message={getErrorMessage(error)} />
-      {mayBeEncoding && (
-        <EncodingButtons
-          failedEncoding={encoding}
-          onSelect={value => onChange({...columnMap, encoding: value})}
-        />
-      )}
       {isColumnMissing && (
         <Button
           variant="secondary"
           label={t('check.mapping.useGuess')}
           onPress={() => onChange({...guessedMap, encoding, decimalMark})}
+        />
+      )}
+      {mayBeEncoding && (
+        <EncodingButtons
+          failedEncoding={encoding}
+          onSelect={value => onChange({...columnMap, encoding: value})}
         />
       )}
       {error.code === 'ambiguous_decimal_mark' && (

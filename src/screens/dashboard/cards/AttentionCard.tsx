@@ -12,6 +12,7 @@ import {MoneyText} from '../../../components/MoneyText';
 import {RowGroup} from '../../../components/RowGroup';
 import type {DashboardResult} from '../../../network/dashboardApi';
 import {useAppNavigation} from '../../../routes/stack';
+import {useIsCompact} from '../../../shared/hooks/useIsCompact';
 import {joinDetails} from '../../../shared/utils/joinDetails';
 import {ROUTES} from '../../../shared/utils/routes';
 import {ANY_DATE, useDrillDown} from '../useDrillDown';
@@ -36,6 +37,7 @@ export const AttentionCard = ({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {openGuides, openRejections} = useDrillDown(query);
+  const isCompact = useIsCompact();
   const rows = ROWS.filter(({name}) => attention[name].count > 0);
   if (rows.length === 0) {
     return null;
@@ -65,7 +67,7 @@ export const AttentionCard = ({
           return (
             <ListRow
               key={name}
-              leading={<IconBadge icon={icon} tone={tone} />}
+              leading={!isCompact && <IconBadge icon={icon} tone={tone} />}
               title={title}
               subtitle={joinDetails(
                 t(`counts.${unit}`, {count: attention[name].count}),

@@ -18,6 +18,19 @@ export const FigureCards = ({dashboard, query}: DashboardResult) => {
   const {formatMoney, formatRate, formatShortDate} = useFormat();
   const {openGuides, openRejections} = useDrillDown(query);
 
+  const getOpenLabel = () => {
+    const count = dashboard.openCount;
+    if (query.to < dashboard.today) {
+      return t('dashboard.openUpTo', {
+        guides: t('counts.guides', {count}),
+        date: formatShortDate(query.to),
+      });
+    }
+    return count === 0
+      ? t('figures.open')
+      : t('dashboard.openAllMonths', {count});
+  };
+
   return (
     <>
       <Card
@@ -25,17 +38,7 @@ export const FigureCards = ({dashboard, query}: DashboardResult) => {
         onPress={() => openGuides({basis: 'open'}, t('figures.open'))}
         style={layout.row}>
         <View style={[layout.fill, layout.tightStack]}>
-          <AppText variant="caption">
-            {t(
-              query.to < dashboard.today
-                ? 'dashboard.openUpTo'
-                : 'dashboard.openAllMonths',
-              {
-                guides: t('counts.guides', {count: dashboard.openCount}),
-                date: formatShortDate(query.to),
-              },
-            )}
-          </AppText>
+          <AppText variant="caption">{getOpenLabel()}</AppText>
           <View style={[layout.wrappingRow, styles.openAmounts]}>
             <MoneyText variant="title" amount={dashboard.open} />
             {toCents(dashboard.late) > 0 && (
@@ -78,7 +81,7 @@ export const FigureCards = ({dashboard, query}: DashboardResult) => {
               color={dashboard.rejectionRate ? colors.danger : colors.text}>
               {formatRate(dashboard.rejectionRate)}
             </AppText>{' '}
-            {t('dashboard.ofBilled')}
+            {t('dashboard.rateSuffix')}
           </AppText>
         </Card>
       </View>

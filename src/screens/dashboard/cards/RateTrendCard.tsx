@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts';
+import Svg, {Path} from 'react-native-svg';
 import type {MonthFigures} from '../../../../domain/api/dashboard';
 import {getMonthPeriod} from '../../../../domain/dates';
 import {Card} from '../../../components/Card';
@@ -19,6 +20,7 @@ import {colors, figureColors, radii} from '../../../styles/theme';
 import {useDrillDown} from '../useDrillDown';
 
 const POINT_SIZE = 8;
+const AREA_OPACITY = 0.08;
 
 /** The line has a gap beside a month with no billing, and is dashed into a provisional month. */
 const getLineSegments = (months: MonthFigures[]) =>
@@ -31,6 +33,44 @@ const getLineSegments = (months: MonthFigures[]) =>
         : figureColors.rejected,
     strokeDashArray: month.awaitingStatements ? [3, 4] : undefined,
   }));
+
+const getPoint = (
+  index: number,
+  rate: number,
+  columnWidth: number,
+  axisMaximum: number,
+) => ({
+  left: (index + 0.5) * columnWidth,
+  top: HEADROOM + MONTH_PLOT_HEIGHT * (1 - rate / axisMaximum),
+});
+
+/** Returns the SVG path of the area under the line's solid segments. */
+const getAreaPath = (
+  months: MonthFigures[],
+  columnWidth: number,
+  axisMaximum: number,
+) => {
+  const formatPoint = (index: number, rate: number) => {
+    const {left, top} = getPoint(index, rate, columnWidth, axisMaximum);
+    return `${left},${top}`;
+  };
+  return months
+    .slice(1)
+    .map(({rejectionRate: endRate, awaitingStatements}, startIndex) => {
+      const startRate = months[startIndex].rejectionRate;
+      if (startRate === null || endRate === null || awaitingStatements) {
+        return '';
+      }
+      const corners = [
+        formatPoint(startIndex, 0),
+        formatPoint(startIndex, startRate),
+        formatPoint(startIndex + 1, endRate),
+        formatPoint(startIndex + 1, 0),
+      ];
+      return `M${corners.join('L')}Z`;
+    })
+    .join('');
+};
 
 export const RateTrendCard = ({
   dashboard: {monthly},
@@ -48,6 +88,14 @@ export const RateTrendCard = ({
 
   const renderPlot = (columnWidth: number) => (
     <>
+      {/* The library's area is an invalid path when combined with lineSegments. */}
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Path
+          d={getAreaPath(monthly, columnWidth, axisMaximum)}
+          fill={figureColors.rejected}
+          fillOpacity={AREA_OPACITY}
+        />
+      </Svg>
       <LineChart
         {...BARE_CHART_PROPS}
         data={monthly.map(month => ({value: month.rejectionRate ?? 0}))}
@@ -70,12 +118,7 @@ export const RateTrendCard = ({
               style={[
                 styles.point,
                 awaitingStatements && styles.provisional,
-                {
-                  left: (index + 0.5) * columnWidth,
-                  top:
-                    HEADROOM +
-                    MONTH_PLOT_HEIGHT * (1 - rejectionRate / axisMaximum),
-                },
+                getPoint(index, rejectionRate, columnWidth, axisMaximum),
               ]}
             />
           ),

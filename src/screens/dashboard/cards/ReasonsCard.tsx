@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getMonthPeriod, isSamePeriod} from '../../../../domain/dates';
+import {toCents} from '../../../../domain/money';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
@@ -24,11 +25,14 @@ export const ReasonsCard = ({dashboard, query}: DashboardResult) => {
 
   if (topReasons.length === 0) {
     const last12Months = getMonthPeriod(dashboard.today, 12);
+    const hasEarlierRejections = dashboard.monthly.some(
+      month => toCents(month.rejected) > 0,
+    );
     return (
       <Card
         title={t('dashboard.topReasons')}
         subtitle={t('dashboard.noRejections', {period})}>
-        {!isSamePeriod(query, last12Months) && (
+        {hasEarlierRejections && !isSamePeriod(query, last12Months) && (
           <Button
             variant="secondary"
             label={t('dashboard.showLast12Months')}

@@ -1,14 +1,14 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {
   MenuSheet,
   type MenuAction,
 } from '../../../components/overlay/MenuSheet';
 import {useOverlay} from '../../../components/overlay/OverlayProvider';
-import {spacing} from '../../../styles/theme';
+import {layout} from '../../../styles/layout';
 
 interface GuideHeaderActionsProps {
   guideNumber: string;
@@ -33,7 +33,7 @@ export const GuideHeaderActions = ({
     ));
 
   return (
-    <View style={styles.container}>
+    <View style={layout.trailingIcons}>
       <IconButton
         icon={Pencil}
         label={t('guideEdit.editTitle')}
@@ -47,7 +47,3 @@ export const GuideHeaderActions = ({
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  container: {flexDirection: 'row', marginRight: -spacing.md},
-});

@@ -12,25 +12,22 @@ interface EditableItemProps {
   onPress: () => void;
 }
 
-/** An item's row in the guide form, highlighted while it has values from a photo to review. */
+/** An item's row in the guide form, highlighted while it has an error or values from a photo to review. */
 export const EditableItem = ({item, error, onPress}: EditableItemProps) => {
   const {t} = useTranslation();
   const {uncertainFields = []} = item;
-  const isHighlighted = uncertainFields.length > 0;
+  const isUncertain = uncertainFields.length > 0;
   const isIncomplete = uncertainFields.some(name => item[name] === '');
-  const warning = isHighlighted
+  const warning = isUncertain
     ? t(isIncomplete ? 'photo.incompleteItem' : 'photo.lowConfidence')
     : undefined;
+  const hasMessage = isUncertain || error !== undefined;
   return (
-    <View style={isHighlighted && [layout.tightStack, styles.highlighted]}>
-      <View style={isHighlighted && getControlStyle({error, warning})}>
+    <View style={hasMessage && [layout.tightStack, styles.highlighted]}>
+      <View style={hasMessage && getControlStyle({error, warning})}>
         <ItemRow item={item} onPress={onPress} />
       </View>
-      {/* The error of an empty field does not name the field, so the warning's text replaces it. */}
-      <FieldMessage
-        error={isIncomplete ? error && warning : error}
-        warning={warning}
-      />
+      <FieldMessage error={error} warning={warning} />
     </View>
   );
 };

@@ -6,15 +6,18 @@ import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {QueryStatus} from '../../../components/states/QueryStatus';
 import {useGetGuideQuery} from '../../../network/guidesApi';
 import type {ScreenProps} from '../../../routes/stack';
+import {getOnlyValue} from '../../../shared/hooks/useRegistryOptions';
 import {selectCompanyId} from '../../../shared/redux/filtersSlice';
 import {useAppSelector} from '../../../shared/redux/hooks';
 import {selectQueuedDraft} from '../../../shared/redux/queueSlice';
+import {useSelectableOptions} from '../../registry/useSelectableOptions';
 import {GuideForm} from './GuideForm';
 
 export const GuideEditScreen = ({route}: ScreenProps<'GuideEdit'>) => {
   const {guideId, prefill, photo} = route.params;
   const {t} = useTranslation();
   const companyId = useAppSelector(selectCompanyId);
+  const doctorId = getOnlyValue(useSelectableOptions('doctors', null));
   // Read once, so that the form stays mounted when the draft syncs in the background.
   const [queuedDraft] = useState(
     useAppSelector(state => selectQueuedDraft(state, guideId)),
@@ -36,7 +39,12 @@ export const GuideEditScreen = ({route}: ScreenProps<'GuideEdit'>) => {
   return (
     <GuideForm
       guide={query.currentData}
-      prefill={{companyId, attachmentId: photo?.attachment.id, ...prefill}}
+      prefill={{
+        companyId,
+        doctorId,
+        attachmentId: photo?.attachment.id,
+        ...prefill,
+      }}
       photo={photo}
     />
   );

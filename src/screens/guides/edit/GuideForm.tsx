@@ -101,7 +101,7 @@ export const GuideForm = ({photo, ...source}: GuideFormProps) => {
       title={t(isNew ? 'guideEdit.newTitle' : 'guideEdit.editTitle')}
       actions={
         isNew && (
-          <View style={styles.headerAction}>
+          <View style={layout.trailingIcons}>
             <IconButton
               icon={Camera}
               label={t('photo.fillFromPhoto')}
@@ -147,7 +147,6 @@ export const GuideForm = ({photo, ...source}: GuideFormProps) => {
 };
 
 const styles = StyleSheet.create({
-  headerAction: {marginRight: -spacing.sm},
   totalRow: {justifyContent: 'space-between'},
   // The touch target overlaps the footer's gaps, which leaves more of the form above the keyboard.
   saveAndAdd: {marginVertical: -spacing.sm},

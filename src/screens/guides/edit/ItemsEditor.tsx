@@ -11,7 +11,11 @@ import {FieldMessage} from '../../../components/form/Field';
 import {useOverlay} from '../../../components/overlay/OverlayProvider';
 import {RowGroup} from '../../../components/RowGroup';
 import {EditableItem} from './EditableItem';
-import type {GuideFormItem, GuideFormValues} from './guideFormValues';
+import {
+  ITEM_FIELDS,
+  type GuideFormItem,
+  type GuideFormValues,
+} from './guideFormValues';
 import {ItemSheet} from './ItemSheet';
 import {QuickItems} from './QuickItems';
 
@@ -34,6 +38,15 @@ export const ItemsEditor = ({
   });
   const errors = useFormState({control, name: 'items'}).errors.items;
   const agreementId = useWatch({control, name: 'agreementId'});
+
+  /** An item's row shows no field labels, so its error names the field. */
+  const getItemError = (index: number) => {
+    const itemErrors = errors?.[index];
+    const name = ITEM_FIELDS.find(field => itemErrors?.[field]);
+    return (
+      name && `${t(`guides.fields.${name}`)}: ${itemErrors?.[name]?.message}`
+    );
+  };
 
   const appendItem = (item: GuideItemRequest) =>
     append(item, {shouldFocus: false});
@@ -64,21 +77,14 @@ export const ItemsEditor = ({
       <FieldMessage error={errors?.message} />
       {fields.length > 0 && (
         <RowGroup>
-          {fields.map(({key, ...item}, index) => {
-            const {procedureCode, description, quantity, unitPrice} =
-              errors?.[index] ?? {};
-            return (
-              <EditableItem
-                key={key}
-                item={item}
-                error={
-                  (procedureCode ?? description ?? quantity ?? unitPrice)
-                    ?.message
-                }
-                onPress={() => editItem(item, index)}
-              />
-            );
-          })}
+          {fields.map(({key, ...item}, index) => (
+            <EditableItem
+              key={key}
+              item={item}
+              error={getItemError(index)}
+              onPress={() => editItem(item, index)}
+            />
+          ))}
         </RowGroup>
       )}
       <QuickItems

@@ -13,6 +13,9 @@ import {OverdueLabel} from '../OverdueLabel';
 import {StatusBadge} from '../StatusBadge';
 import type {DraftSelection} from './useDraftSelection';
 
+/** A longer guide number would leave no room for the agreement, so it gets its own line. */
+const MAX_INLINE_NUMBER_LENGTH = 9;
+
 interface GuideRowProps {
   guide: GuideListItem;
   selection?: DraftSelection;
@@ -24,13 +27,12 @@ export const GuideRow = ({guide, selection}: GuideRowProps) => {
   const {formatShortDate} = useFormat();
   const openGuide = () =>
     navigation.navigate(ROUTES.GuideDetail, {guideId: guide.id});
+  const isNumberInline = guide.number.length <= MAX_INLINE_NUMBER_LENGTH;
   const rowProps = {
     title: guide.patientName,
-    details: joinDetails(
-      guide.number,
-      guide.agreementName,
-      formatShortDate(guide.serviceDate),
-    ),
+    subtitle: isNumberInline ? undefined : guide.number,
+    details: joinDetails(isNumberInline && guide.number, guide.agreementName),
+    dateText: formatShortDate(guide.serviceDate),
     amount: guide.amount,
   };
 

@@ -23,8 +23,8 @@ export const GuideToolbar = ({
   const statusChip = (
     <SelectFilter
       key="status"
-      title={t('guides.status')}
-      allLabel={t('guides.allStatuses')}
+      title={t('common.status')}
+      allLabel={t('common.allStatuses')}
       options={STATUS_FILTERS.map(value => ({
         value,
         label: t(`statuses.${value}`),

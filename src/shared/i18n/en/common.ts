@@ -1,6 +1,7 @@
 export const common = {
   common: {
     add: 'Add',
+    allStatuses: 'All statuses',
     amount: 'Amount',
     back: 'Back',
     cancel: 'Cancel',
@@ -28,6 +29,7 @@ export const common = {
     save: 'Save',
     search: 'Search',
     seeAll: 'See all',
+    status: 'Status',
     taxId: 'Tax ID (optional)',
     taxIdHint: 'In Brazil, a CPF or CNPJ.',
     total: 'Total',

@@ -6,14 +6,15 @@ export const dashboard = {
       more: '{{change}} more than {{period}}',
       less: '{{change}} less than {{period}}',
       same: 'The same as {{period}}',
-      noBaseline: 'Nothing came in during {{period}}',
+      noBaseline: 'Nothing in {{period}} to compare with',
     },
-    openAllMonths: 'Open · {{guides}}, all months',
+    openAllMonths_one: 'Open · {{count, number}} guide',
+    openAllMonths_other: 'Open · {{count, number}} guides, all months',
     openUpTo: 'Open today · {{guides}} submitted up to {{date}}',
     late: '{{amount}} late',
     guidesSubmitted_one: '{{count, number}} guide submitted',
     guidesSubmitted_other: '{{count, number}} guides submitted',
-    ofBilled: 'of what was billed',
+    rateSuffix: 'rejection rate',
     emptyPeriod:
       'No guide was submitted and no payment came in during {{period}}.',
     attention: {
@@ -66,7 +67,7 @@ export const dashboard = {
     noRejections: 'No rejections yet on guides submitted in {{period}}.',
     showLast12Months: 'Show the last 12 months',
     topProcedures: 'Most rejected procedures',
-    topProceduresHint: 'With the share of each one’s billing',
+    topProceduresHint: 'With each one’s rejection rate',
     byDoctor: 'By doctor',
   },
   payers: {

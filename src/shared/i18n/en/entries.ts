@@ -6,8 +6,6 @@ export const entries = {
     noPayments: 'No payments found',
     noRejections: 'No rejections found',
     emptyMessage: 'Choose other dates, or clear a filter.',
-    state: 'State',
-    allStates: 'All states',
     reason: 'Reason',
     allReasons: 'All reasons',
     daysLeft_one: '{{count, number}} day left',

@@ -77,7 +77,7 @@ export const organizations = {
     invite: 'Invite member',
     email: 'E-mail',
     emailHint:
-      'The address of their Google account. It gets a code that works for {{days}} days.',
+      'The address of their Google account. They get a code that works for {{days}} days.',
     role: 'Role',
     send: 'Send invite',
     sending: 'Sending…',

@@ -49,7 +49,7 @@ export const registry = {
     doctorCompanyHint: 'A guide without a company takes this one.',
     payerName: 'Payer name',
     payerCode: 'Code (optional)',
-    payerCodeHint: 'The ANS registry printed on its guides.',
+    payerCodeHint: 'The ANS registry number printed on its guides.',
     paymentTerm: 'Payment term (days)',
     disputeTerm: 'Dispute term (days)',
     paysWithin_one: 'Pays within {{count, number}} day',

@@ -7,7 +7,7 @@ export const capture: typeof english = {
     photograph: 'Fotografar',
     photographHint: 'O app lê a guia impressa para você',
     title: 'Fotografar guia',
-    framingHint: 'Estenda a guia e preencha a moldura.',
+    framingHint: 'Apoie a guia e enquadre-a na moldura.',
     orientationHint: 'Gire o celular se a guia for horizontal.',
     takePhoto: 'Tirar foto',
     gallery: 'Galeria',

@@ -3,6 +3,7 @@ import type {common as english} from '../en/common';
 export const common: typeof english = {
   common: {
     add: 'Adicionar',
+    allStatuses: 'Todas as situações',
     amount: 'Valor',
     back: 'Voltar',
     cancel: 'Cancelar',
@@ -29,7 +30,8 @@ export const common: typeof english = {
     retry: 'Tentar de novo',
     save: 'Salvar',
     search: 'Buscar',
-    seeAll: 'Ver todos',
+    seeAll: 'Ver tudo',
+    status: 'Situação',
     taxId: 'CPF ou CNPJ (opcional)',
     taxIdHint: 'Com ou sem pontuação.',
     total: 'Total',
@@ -48,7 +50,7 @@ export const common: typeof english = {
     rejected: 'Glosado',
     recovered: 'Recuperado',
     netLoss: 'Perda líquida',
-    wonUnpaid: 'Ganho, ainda não pago',
+    wonUnpaid: 'Ganho, a receber',
   },
   totals: {
     billed: '{{amount}} faturado',
@@ -59,7 +61,7 @@ export const common: typeof english = {
     rejected: '{{amount}} glosado',
     recovered: '{{amount}} recuperado',
     netLoss: '{{amount}} de perda líquida',
-    wonUnpaid: '{{amount}} ganho, ainda não pago',
+    wonUnpaid: '{{amount}} ganho, a receber',
   },
   counts: {
     guides_one: '{{count, number}} guia',

@@ -8,8 +8,6 @@ export const entries: typeof english = {
     noPayments: 'Nenhum pagamento encontrado',
     noRejections: 'Nenhuma glosa encontrada',
     emptyMessage: 'Escolha outras datas ou limpe um filtro.',
-    state: 'Situação',
-    allStates: 'Todas as situações',
     reason: 'Motivo',
     allReasons: 'Todos os motivos',
     daysLeft_one: 'Resta {{count, number}} dia',
@@ -24,7 +22,7 @@ export const entries: typeof english = {
       lost: 'Perdido',
       accepted: 'Acatada',
       recovered: 'Recuperada',
-      voided: 'Estornada',
+      voided: 'Anulada',
     },
   },
 };

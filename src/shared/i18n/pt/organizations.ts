@@ -73,7 +73,7 @@ export const organizations: typeof english = {
     remove: 'Remover membro',
     removeTitle: 'Remover {{name}}?',
     removeMessage:
-      'A pessoa perde o acesso na hora. As guias e anotações que ela fez continuam.',
+      'A pessoa perde o acesso na hora. As guias e notas que ela fez continuam.',
     removed: 'Membro removido',
   },
   invites: {
@@ -106,7 +106,7 @@ export const organizations: typeof english = {
     consequence:
       'Você sai de todas as organizações e a conta é desconectada em todos os aparelhos.',
     recordsRemain:
-      'As guias e anotações que você fez continuam na organização, com o seu nome. O que ainda não foi sincronizado se perde.',
+      'As guias e notas que você fez continuam na organização, com o seu nome. O que ainda não foi sincronizado se perde.',
     onlyOwner: 'Você é o único proprietário',
     onlyMember: 'Você é o único membro, então ela também é excluída',
     decision: 'O que acontece com ela',

@@ -7,11 +7,11 @@ export const reasons: typeof english = {
     code: 'Código {{code}}',
     none: 'Motivo não informado',
     tiss: {
-      '1001': 'Carteirinha não reconhecida',
+      '1001': 'Carteira não reconhecida',
       '1006': 'Paciente já havia saído do plano',
       '1009': 'Paciente com mensalidade atrasada',
       '1016': 'Cobertura do paciente suspensa',
-      '1017': 'Carteirinha vencida',
+      '1017': 'Carteira vencida',
       '1213': 'Código de especialidade (CBO) errado',
       '1217': 'Especialidade sem cadastro no convênio',
       '1301': 'Modelo de guia errado',

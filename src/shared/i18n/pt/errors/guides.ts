@@ -2,11 +2,11 @@ export const guideErrors = {
   stale_version: 'Alterada por outro usuário — recarregue',
   guide_not_draft: 'Esta guia já foi enviada.',
   guide_is_draft: 'Envie esta guia primeiro.',
-  guide_has_money: 'Estorne antes os pagamentos e as glosas desta guia.',
+  guide_has_money: 'Anule antes os pagamentos e as glosas desta guia.',
   already_recorded:
     'A primeira tentativa foi salva antes de a conexão cair, sem estas alterações. Feche este formulário e corrija na guia.',
-  already_voided: 'Este lançamento foi estornado.',
-  rejection_has_dispute: 'Uma glosa com recurso não pode ser estornada.',
+  already_voided: 'Este lançamento foi anulado.',
+  rejection_has_dispute: 'Uma glosa com recurso não pode ser anulada.',
   dispute_already_open: 'Esta glosa tem um recurso aberto.',
   dispute_not_open: 'Este recurso já foi encerrado.',
   dispute_not_latest: 'Só o último recurso pode ser reaberto.',
@@ -21,9 +21,10 @@ export const guideErrors = {
     'A glosa não pode passar dos {{max, money}} em aberto.',
   rejection_exceeds_item:
     'A glosa não pode passar dos {{max, money}} em aberto neste item.',
-  claim_exceeds_rejection: 'Você pode pedir no máximo {{max, money}}.',
+  claim_exceeds_rejection:
+    'O valor recursado não pode passar de {{max, money}}.',
   recovered_exceeds_claim:
-    'O valor recuperado não pode passar dos {{max, money}} pedidos.',
+    'O valor recuperado não pode passar dos {{max, money}} recursados.',
   agreement_fixed: 'O convênio não pode mudar depois de haver lançamentos.',
   billed_below_posted:
     'O total não pode ficar abaixo dos {{min, money}} já recebidos ou glosados.',
