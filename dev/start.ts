@@ -32,6 +32,7 @@ const main = async () => {
 Guiara:           ${vite.resolvedUrls?.local[0]}
 API:              ${api.url}
 Sample statement: ${STATEMENT_PATH} (agreement Vitalis Saúde)
+Sample photo:     dev/sampleGuide.jpg
 `);
 };
 

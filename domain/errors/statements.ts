@@ -50,12 +50,12 @@ export const STATEMENT_ERRORS = {
   ],
   wrong_encoding: [
     422,
-    'The file’s text is not in the {{encoding}} encoding. Choose another encoding.',
+    'The file’s text is not in the {{encoding, uppercase}} encoding. Choose another encoding.',
   ],
   column_not_found: [422, 'Column {{column}} not found'],
   column_not_decoded: [
     422,
-    'Column {{column}} not found. The file’s text is not in the {{encoding}} encoding. Choose another encoding.',
+    'Column {{column}} not found. The file’s text is not in the {{encoding, uppercase}} encoding. Choose another encoding.',
   ],
   column_mapped_twice: [
     422,

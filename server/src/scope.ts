@@ -1,4 +1,3 @@
-import type {Role} from '../../domain/api/organizations';
 import type {IsoDate} from '../../domain/dates';
 
 /** The signed-in user and the time of the request. */
@@ -12,7 +11,7 @@ export interface Actor {
 export interface Scope extends Actor {
   orgId: number;
   orgUuid: string;
-  role: Role;
+
   currency: string;
   timeZone: string;
   /** The date of `now` in `timeZone`. */

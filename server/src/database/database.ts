@@ -40,6 +40,8 @@ export const openDatabase = (
     execArgv: workerExecArgv,
     minThreads: 1,
     maxThreads: 1,
+    // Without a limit V8 lets garbage accumulate. A statement at the size limit needs far less.
+    resourceLimits: {maxOldGenerationSizeMb: 512},
   });
 
   const runJob: Database['runJob'] = async (name, scope, input) => {

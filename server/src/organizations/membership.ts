@@ -11,7 +11,7 @@ export const createScope = (
   orgUuid: string,
 ): Scope => {
   const membership = db.findRow<Omit<Scope, keyof Actor | 'today'>>(
-    `SELECT o.id AS orgId, o.uuid AS orgUuid, o.currency, o.timeZone, m.role
+    `SELECT o.id AS orgId, o.uuid AS orgUuid, o.currency, o.timeZone
      FROM organizations o JOIN members m ON m.orgId = o.id
      WHERE o.uuid = lower(@orgUuid) AND m.userId = @userId`,
     {orgUuid, userId: actor.userId},

@@ -10,8 +10,6 @@ declare module 'i18next' {
   }
 }
 
-export type {Language};
-
 export const DEVICE_LANGUAGE: Language = Intl.DateTimeFormat()
   .resolvedOptions()
   .locale.startsWith('pt')
@@ -50,5 +48,6 @@ export const createI18n = (language: Language) => {
   i18n.services.formatter?.add('money', (amount, _language, {currency}) =>
     createNumberFormatters(language, currency).formatMoney(amount),
   );
+  i18n.services.formatter?.add('uppercase', text => text.toUpperCase());
   return i18n;
 };

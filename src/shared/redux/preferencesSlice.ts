@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {DEVICE_LANGUAGE, type Language} from '../i18n';
+import type {Language} from '../../../domain/languages';
+import {DEVICE_LANGUAGE} from '../i18n';
 import {signedOut} from './sessionSlice';
 
 interface PreferencesState {

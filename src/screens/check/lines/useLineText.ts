@@ -15,6 +15,7 @@ const SHOWN_DECISIONS = [
   'submitsDraft',
   'reviewedEntryCount',
   'paymentOnly',
+  'rejectionOnly',
   'allowsOverpayment',
   'asPaid',
   'asRejected',

@@ -149,7 +149,12 @@ export const GuideBrowser = ({
       }>
       <PagedList
         query={query}
-        renderRow={guide => <GuideRow guide={guide} selection={selection} />}
+        renderRow={guide => (
+          <GuideRow
+            guide={guide}
+            selection={isSelecting ? selection : undefined}
+          />
+        )}
         header={header}
         emptyState={renderEmptyState()}
       />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {GuideListItem} from '../../../../domain/api/lists';
@@ -18,10 +19,11 @@ const MAX_INLINE_NUMBER_LENGTH = 9;
 
 interface GuideRowProps {
   guide: GuideListItem;
+  /** Present only while the user selects drafts. */
   selection?: DraftSelection;
 }
 
-export const GuideRow = ({guide, selection}: GuideRowProps) => {
+export const GuideRow = memo(({guide, selection}: GuideRowProps) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatShortDate} = useFormat();
@@ -36,7 +38,7 @@ export const GuideRow = ({guide, selection}: GuideRowProps) => {
     amount: guide.amount,
   };
 
-  if (selection?.isSelecting) {
+  if (selection) {
     const failure = selection.failures[guide.id];
     return (
       <>
@@ -70,7 +72,7 @@ export const GuideRow = ({guide, selection}: GuideRowProps) => {
       onPress={openGuide}
     />
   );
-};
+});
 
 const styles = StyleSheet.create({
   failure: {paddingBottom: spacing.md},

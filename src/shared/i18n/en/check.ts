@@ -238,6 +238,7 @@ export const check = {
       linked: 'Linked from {{number}}',
       submitsDraft: 'Draft submitted with this statement',
       reviewedEntryCount: 'Confirmed as new',
+      rejectionOnly: 'Rejection only',
       paymentOnly: 'Payment only',
       allowsOverpayment: 'Overpayment accepted',
       asPaid: 'Marked as paid',

@@ -245,6 +245,7 @@ export const check: typeof english = {
       linked: 'Vinculada a partir de {{number}}',
       submitsDraft: 'Rascunho enviado com este demonstrativo',
       reviewedEntryCount: 'Confirmada como nova',
+      rejectionOnly: 'Só a glosa',
       paymentOnly: 'Só o pagamento',
       allowsOverpayment: 'Pagamento a maior aceito',
       asPaid: 'Marcada como paga',

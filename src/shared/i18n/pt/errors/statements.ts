@@ -26,10 +26,10 @@ export const statementErrors = {
   header_not_found:
     'Não há uma linha com os nomes das colunas nas primeiras 30 linhas. Exporte o demonstrativo em CSV, com o cabeçalho.',
   wrong_encoding:
-    'O texto do arquivo não está na codificação {{encoding}}. Escolha outra codificação.',
+    'O texto do arquivo não está na codificação {{encoding, uppercase}}. Escolha outra codificação.',
   column_not_found: 'Coluna {{column}} não encontrada',
   column_not_decoded:
-    'Coluna {{column}} não encontrada. O texto do arquivo não está na codificação {{encoding}}. Escolha outra codificação.',
+    'Coluna {{column}} não encontrada. O texto do arquivo não está na codificação {{encoding, uppercase}}. Escolha outra codificação.',
   column_mapped_twice:
     'A coluna {{column}} foi escolhida duas vezes. Cada valor precisa da sua própria coluna.',
   unbalanced_quotes:
