@@ -10,6 +10,11 @@ import {readSettings} from '../../server/src/settings';
 import {createIdentityProvider, DEV_CLIENT_ID} from './identityProvider';
 import {startMailCatcher} from './mailCatcher';
 
+/** Workers that run from TypeScript source need the tsx loader. The benchmark runs compiled code. */
+const WORKER_EXEC_ARGV = __filename.endsWith('.ts')
+  ? ['--require', 'tsx/cjs']
+  : [];
+
 const accountSchema = z.object({
   email: z.string().min(1),
   name: z.string().optional(),
@@ -39,12 +44,8 @@ export const startDevServer = async ({
     SMTP_URL: environment.SMTP_URL || mailCatcher.url,
     MAIL_FROM: 'Guiara <no-reply@guiara.example>',
   });
-  // The workers run from TypeScript source here, so they need the tsx loader.
   const dependencies = {
-    ...createDependencies(settings, identityProvider.keys, [
-      '--require',
-      'tsx/cjs',
-    ]),
+    ...createDependencies(settings, identityProvider.keys, WORKER_EXEC_ARGV),
     ...overrides,
   };
 

@@ -12,7 +12,12 @@ import type {AppDependencies} from './dependencies';
 import {createProcessReader} from './extraction/processReader';
 import {getRateLimits} from './http/rateLimits';
 import {createSmtpMailer} from './mail/mailer';
+import {deletePendingMedia} from './organizations/deletePendingMedia';
 import type {Settings} from './settings';
+
+const IDLE_CHECK_INTERVAL_MS = 50;
+/** Longer than a proxy keeps an idle connection, so that it never reuses one as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 
 export interface RunningServer {
   url: string;
@@ -55,15 +60,29 @@ export const startServer = async (
   app = createApp(dependencies),
 ): Promise<RunningServer> => {
   const httpServer = app.listen(PORT, HOST);
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(httpServer, 'listening');
   const {port} = httpServer.address() as AddressInfo;
   const cancelPhotoPurge = schedulePhotoPurge(dependencies);
+  // Completes an organization's deletion that a crash interrupted.
+  deletePendingMedia(dependencies).catch(error =>
+    dependencies.logger.error(
+      error,
+      'Deleting the media of deleted organizations failed',
+    ),
+  );
   return {
     url: `http://${HOST}:${port}`,
     stop: async () => {
       cancelPhotoPurge();
       await dependencies.guideReader.close();
+      // close() ends only the keep-alive connections that are idle at that moment.
+      const idleTimer = setInterval(
+        () => httpServer.closeIdleConnections(),
+        IDLE_CHECK_INTERVAL_MS,
+      );
       await once(httpServer.close(), 'close');
+      clearInterval(idleTimer);
       await dependencies.database.close();
     },
   };

@@ -32,13 +32,8 @@ import {
 
 /** The routes that a user can call before choosing an organization. */
 export const createAccountRouter = (dependencies: AppDependencies): Router => {
-  const {database, logger, rateLimits} = dependencies;
+  const {database, rateLimits} = dependencies;
   const router = Router();
-
-  // Completes a deletion that a crash interrupted.
-  deletePendingMedia(dependencies).catch(error =>
-    logger.error(error, 'Deleting the media of deleted organizations failed'),
-  );
 
   router.get('/organizations', ({actor, query}, response) => {
     const page = parseInput(pageQuerySchema, query);
