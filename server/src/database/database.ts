@@ -41,7 +41,7 @@ export const openDatabase = (
     minThreads: 1,
     maxThreads: 1,
     // Without a limit V8 lets garbage accumulate. A statement at the size limit needs far less.
-    resourceLimits: {maxOldGenerationSizeMb: 512},
+    resourceLimits: {maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24},
   });
 
   const runJob: Database['runJob'] = async (name, scope, input) => {

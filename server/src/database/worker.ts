@@ -14,8 +14,8 @@ interface JobRequest {
 
 const db = new Connection(Piscina.workerData.databasePath);
 db.sqlite.pragma('wal_autocheckpoint = 0');
-// 48 MB holds the pages that a 10,000-line statement changes, so none is written twice.
-db.sqlite.pragma('cache_size = -48000');
+// 40 MB holds the pages that a 10,000-line statement changes, so none is written twice.
+db.sqlite.pragma('cache_size = -40000');
 
 const executeJob = ({name, scope, input}: JobRequest): JobOutcome<unknown> => {
   try {
