@@ -72,3 +72,14 @@ test('an amount edited after a lost response is not reported as saved', async ({
 
   await expect(getText(page, /^Your first attempt was saved/)).toBeVisible();
 });
+
+test('the list shows another user’s payment when it comes back into view', async ({
+  page,
+  clinic,
+}) => {
+  const [guide] = (await clinic.api.get('/guides')).items;
+  await clinic.recordPayment(guide, '250.00');
+  await tapButton(page, 'Back');
+
+  await expect(getText(page, 'Paid')).toBeVisible();
+});

@@ -12,9 +12,16 @@ export const useRefresh = (refetch: () => unknown) => {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const removeFocusListener = navigation.addListener('focus', () => {
+    // The first focus needs no refetch, because mounting has just fetched.
+    let hasBlurred = !navigation.isFocused();
+    const removeBlurListener = navigation.addListener('blur', () => {
+      hasBlurred = true;
       clearTimeout(timer);
-      timer = setTimeout(() => refetch(), FOCUS_REFETCH_DELAY_MS);
+    });
+    const removeFocusListener = navigation.addListener('focus', () => {
+      if (hasBlurred) {
+        timer = setTimeout(() => refetch(), FOCUS_REFETCH_DELAY_MS);
+      }
     });
     const appStateSubscription = AppState.addEventListener('change', state => {
       if (state === 'active' && navigation.isFocused()) {
@@ -23,6 +30,7 @@ export const useRefresh = (refetch: () => unknown) => {
     });
     return () => {
       clearTimeout(timer);
+      removeBlurListener();
       removeFocusListener();
       appStateSubscription.remove();
     };
