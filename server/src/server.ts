@@ -5,6 +5,7 @@ import path from 'node:path';
 import type {JWTVerifyGetKey} from 'jose';
 import pino from 'pino';
 import {createApp} from './app';
+import {MEDIA_DIRECTORY_NAME} from './attachments/photoFiles';
 import {schedulePhotoPurge} from './attachments/purgePhotos';
 import {createIdTokenVerifier} from './auth/idToken';
 import {DATABASE_FILE_NAME, openDatabase} from './database/database';
@@ -48,7 +49,7 @@ export const createDependencies = (
     }),
     getCurrentTime: () => new Date(),
     logger: pino({level: settings.LOG_LEVEL}),
-    mediaDirectory: path.resolve(settings.DATA_DIR, 'media'),
+    mediaDirectory: path.resolve(settings.DATA_DIR, MEDIA_DIRECTORY_NAME),
     rateLimits: getRateLimits(settings.RATE_LIMIT_PER_MINUTE),
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
   };

@@ -1,6 +1,8 @@
 import {mkdir, open, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
+export const MEDIA_DIRECTORY_NAME = 'media';
+
 export interface PhotoLocation {
   orgUuid: string;
   mediaKey: string;

@@ -1,10 +1,12 @@
 import {copyFileSync, existsSync, mkdirSync, renameSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {getPhotoPath, type PhotoLocation} from '../attachments/photoFiles';
+import {
+  getPhotoPath,
+  MEDIA_DIRECTORY_NAME,
+  type PhotoLocation,
+} from '../attachments/photoFiles';
 import {DATABASE_FILE_NAME} from '../database/database';
-
-const MEDIA_DIRECTORY_NAME = 'media';
 
 /** VACUUM INTO reads one snapshot. The backup API would restart on each of the server's writes. */
 const copyDatabase = (sourcePath: string, destinationPath: string) => {
